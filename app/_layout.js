@@ -1,0 +1,44 @@
+import '../global.css';
+import { Stack } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import AppFrame from '../src/components/shell/AppFrame';
+import StorageProblem from '../src/components/shell/StorageProblem';
+import useColors from '../src/hooks/useColors';
+import useStartup from '../src/hooks/useStartup';
+import { usePreferences } from '../src/store/preferences';
+
+preventAutoHideAsync();
+
+// A screen that is opened by its address still has the tabs to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const SCREENS = ['(tabs)', 'settings/index', 'task/form', 'task/review'];
+
+function Screens() {
+  const isOnboarded = usePreferences((preferences) => preferences.isOnboarded);
+  const { page } = useColors();
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: 'slide_from_right',
+        contentStyle: { backgroundColor: page },
+      }}
+    >
+      <Stack.Protected guard={isOnboarded}>
+        {SCREENS.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout() {
+  const status = useStartup();
+  if (!status) return null;
+  return <AppFrame>{status.isReady ? <Screens /> : <StorageProblem problem={status.problem} />}</AppFrame>;
+}

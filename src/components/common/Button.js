@@ -1,0 +1,29 @@
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const KINDS = {
+  main: { frame: 'min-h-14 bg-solid px-6', tone: 'white' },
+  danger: { frame: 'min-h-14 bg-danger px-6', tone: 'surface' },
+  outline: { frame: 'min-h-14 border border-edge px-4', tone: 'body' },
+  soft: { frame: 'min-h-11 bg-accent-tint px-4', tone: 'accent' },
+  text: { frame: 'min-h-11 min-w-11 px-3', tone: 'accent' },
+  remove: { frame: 'min-h-11 bg-danger-tint px-4', tone: 'danger' },
+};
+
+/** `label` is for when the spoken name says more than the `title`. */
+export default function Button({ title, label = title, icon, kind = 'main', className = '', ...props }) {
+  const { frame, tone } = KINDS[kind];
+  return (
+    <Touchable
+      label={label}
+      className={`flex-row items-center justify-center gap-2 rounded-full py-2 ${frame} ${className}`}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+      <Text variant="strong" tone={tone} className="shrink text-center">
+        {title}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import CheckMark from './CheckMark';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A row that is one checkbox. `children` go under its title. */
+export default function CheckRow({ title, label = title, isChecked, className = '', children, ...props }) {
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={isChecked}
+      className={`min-h-14 flex-row items-center gap-3 py-2 ${className}`}
+      {...props}
+    >
+      <CheckMark isChecked={isChecked} />
+      <View className="flex-1 gap-0.5">
+        <Text
+          variant={isChecked ? 'input' : 'item'}
+          tone={isChecked ? 'muted' : 'body'}
+          className={isChecked ? 'line-through' : ''}
+        >
+          {title}
+        </Text>
+        {children}
+      </View>
+    </Touchable>
+  );
+}

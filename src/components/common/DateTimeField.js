@@ -1,0 +1,30 @@
+import { Keyboard } from 'react-native';
+import useLocale from '../../hooks/useLocale';
+import useToday from '../../hooks/useToday';
+import Field, { inputFrame } from './Field';
+import openPicker from './openPicker';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** `mode` is 'date', for a YYYY-MM-DD value, or 'time', for HH:mm. No value is ''. */
+export default function DateTimeField({ mode, label, value, onChange, error, hint, className }) {
+  const { t, format } = useLocale();
+  const today = useToday();
+  const show = () => (mode === 'date' ? format.dayFrom(today, value) : format.time(value));
+  const text = value ? show() : t('common.notSet');
+
+  function pick() {
+    Keyboard.dismiss();
+    openPicker({ mode, title: label, value, onPick: onChange });
+  }
+
+  return (
+    <Field label={label} error={error} hint={hint} className={className}>
+      <Touchable label={`${label}, ${text}`} onPress={pick} className={`justify-center ${inputFrame(error)}`}>
+        <Text variant="input" tone={value ? 'body' : 'muted'}>
+          {text}
+        </Text>
+      </Touchable>
+    </Field>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Animated, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { animate, useAnimatedValue } from '../../hooks/useAnimation';
+import Icon from './Icon';
+import { sidewaysPan } from './sidewaysPan';
+
+const DELETE_DISTANCE = 90;
+const OFF_SCREEN = 500;
+
+/** A row that a swipe to either side deletes. It slides back unless `onDelete` resolves to true. */
+export default function SwipeToDelete({ onDelete, children }) {
+  const shift = useAnimatedValue(0);
+  const [isMoved, setIsMoved] = useState(false);
+
+  async function release({ translationX }, wasReleased) {
+    if (wasReleased && Math.abs(translationX) > DELETE_DISTANCE) {
+      animate(shift, Math.sign(translationX) * OFF_SCREEN);
+      if (await onDelete()) return;
+    }
+    animate(shift, 0, { onEnd: () => setIsMoved(false) });
+  }
+
+  function follow({ translationX }) {
+    setIsMoved(true);
+    shift.setValue(translationX);
+  }
+
+  return (
+    <GestureDetector gesture={sidewaysPan().onUpdate(follow).onEnd(release)} touchAction="pan-y">
+      <View collapsable={false}>
+        {isMoved && (
+          <View className="absolute inset-0 flex-row items-center justify-between rounded-card bg-danger px-5">
+            <Icon name="trash-outline" tone="surface" />
+            <Icon name="trash-outline" tone="surface" />
+          </View>
+        )}
+        <Animated.View style={{ transform: [{ translateX: shift }] }}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

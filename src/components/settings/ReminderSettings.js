@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import useLocale from '../../hooks/useLocale';
+import { IS_BROWSER } from '../../services/system';
+import { attempt } from '../../services/failures';
+import { changeProfile } from '../../services/profile';
+import { sendTestReminder } from '../../services/reminders/engine';
+import { useMoment } from '../../store/moment';
+import { useReminderStatus } from '../../store/reminderStatus';
+import { postToast } from '../../store/toasts';
+import Button from '../common/Button';
+import Section from '../common/Section';
+import SwitchRow from '../common/SwitchRow';
+import Text from '../common/Text';
+import { describeInstant } from '../reminders/describeInstant';
+import PermissionNotice from '../reminders/PermissionNotice';
+
+const SWITCHES = { task: 'notifTasks', event: 'notifEvents', sport: 'notifSport' };
+
+export default function ReminderSettings({ profile }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const moment = useMoment();
+  const { permission, next } = useReminderStatus();
+  const isAllowed = permission === 'granted';
+
+  async function sendTest() {
+    await sendTestReminder();
+    postToast({ message: t('reminders.test.sent') });
+  }
+
+  return (
+    <Section title={t('reminders.title')}>
+      <PermissionNotice />
+      <View>
+        {Object.entries(SWITCHES).map(([kind, setting]) => (
+          <SwitchRow
+            key={kind}
+            label={t(`reminders.kinds.${kind}`)}
+            value={isAllowed && profile[setting]}
+            disabled={!isAllowed}
+            onChange={(isOn) => attempt(changeProfile({ [setting]: isOn }))}
+          />
+        ))}
+      </View>
+      {IS_BROWSER && <Text tone="muted">{t('reminders.onlyWhileOpen')}</Text>}
+      {isAllowed && (
+        <>
+          <Text tone="muted">
+            {next
+              ? t('reminders.next', { title: next.title, when: describeInstant(next.fireAt, moment, locale) })
+              : t('reminders.noneDue')}
+          </Text>
+          <Button
+            kind="soft"
+            icon="notifications-outline"
+            title={t('reminders.test.send')}
+            onPress={() => attempt(sendTest(), 'failures.reminders')}
+          />
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
+
+// Not a native Modal: iOS cannot present one while another closes, and toasts must stay on top.
+export default function Layer({ label, onClose, isCovered = false, children }) {
+  useEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      className="absolute inset-0"
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { reloadAppAsync } from 'expo';
+import { View } from 'react-native';
+import useLocale from '../../hooks/useLocale';
+import { attempt } from '../../services/failures';
+import EmptyState from '../common/EmptyState';
+import Screen from '../common/Screen';
+import Text from '../common/Text';
+
+export default function StorageProblem({ problem }) {
+  const { t } = useLocale();
+  // A browser's SQLite worker does not recover from a failed start, so Retry starts the app afresh.
+  const retry = { label: t('common.retry'), onPress: () => attempt(reloadAppAsync(), 'failures.general') };
+  return (
+    <Screen>
+      <View className="flex-1 justify-center px-4">
+        <Text variant="title" level={1} className="text-center">
+          {t(`storage.${problem}.title`)}
+        </Text>
+        <EmptyState icon="server-outline" text={t(`storage.${problem}.text`)} action={retry} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import useLocale from '../../hooks/useLocale';
+import Icon from '../common/Icon';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+export const TAB_ICONS = {
+  index: 'checkmark-circle',
+  quests: 'trophy',
+  dreams: 'sparkles',
+  calendar: 'calendar',
+  menu: 'restaurant',
+  sport: 'barbell',
+  dashboard: 'stats-chart',
+};
+
+function Tab({ name, params, isActive, navigation }) {
+  const { t } = useLocale();
+  const title = t(`tabs.${name}`);
+  const tone = isActive ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      label={title}
+      aria-selected={isActive}
+      onPress={() => navigation.navigate(name, params)}
+      // Seven labels leave no room to grow; iOS enlarges the one that is held instead.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      className="h-15.5 min-w-11 grow items-center justify-center gap-0.5"
+    >
+      <Icon name={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} tone={tone} />
+      <Text variant="meta" tone={tone} allowFontScaling={false}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+// Tabs grow from their labels' widths, which equal shares of a 360-point screen would cut.
+export default function TabBar({ state, navigation, insets }) {
+  return (
+    <View
+      role="navigation"
+      className="border-t border-line bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className="flex-row px-1">
+        {state.routes.map(({ name, params }, index) => (
+          <Tab
+            key={name}
+            name={name}
+            params={params}
+            isActive={index === state.index}
+            navigation={navigation}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

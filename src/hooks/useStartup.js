@@ -1,0 +1,44 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { WorkSans_400Regular } from '@expo-google-fonts/work-sans/400Regular';
+import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
+import { WorkSans_700Bold } from '@expo-google-fonts/work-sans/700Bold';
+import { loadAsync } from 'expo-font';
+import { hide } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { Uniwind } from 'uniwind';
+import { followDevice, openStorage, storageProblem } from '../services/lifecycle';
+
+const FONTS = { WorkSans_400Regular, WorkSans_600SemiBold, WorkSans_700Bold, ...Ionicons.font };
+
+async function start() {
+  // The app is usable in the system's font, so a font that fails does not stop it.
+  const fonts = loadAsync(FONTS).catch(console.error);
+  const status = await openStorage().then(
+    ({ appearance }) => {
+      Uniwind.setTheme(appearance);
+      return { isReady: true };
+    },
+    (error) => {
+      console.error(error);
+      return { problem: storageProblem(error) };
+    },
+  );
+  await fonts;
+  return status;
+}
+
+/** Null while fonts and storage load behind the splash screen; then `{ isReady }` or `{ problem }`. */
+export default function useStartup() {
+  const [status, setStatus] = useState(null);
+
+  useEffect(() => {
+    start().then(setStatus);
+    return followDevice();
+  }, []);
+
+  useEffect(() => {
+    if (status) hide();
+  }, [status]);
+
+  return status;
+}

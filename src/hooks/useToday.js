@@ -1,0 +1,5 @@
+import { useMoment } from '../store/moment';
+
+export default function useToday() {
+  return useMoment((moment) => moment.today);
+}

@@ -1,0 +1,13 @@
+// Each feature that has reminders is a source:
+//   kind, table   what its reminders are called, and where their `notifId` is stored
+//   topics        the writes that can change them
+//   setting       the profile's switch for them
+//   candidates    (db, { now, zone, today, profile }) => its nearest reminders, and possibly more,
+//                 each { id, itemId, title, day, time, fireAt }
+//   isCurrent     (db, reminder) => whether one that has rung still holds
+//   buttons       action => (db, reminder, now) => the write that the button makes
+import { taskReminders } from './taskReminders';
+
+export const SOURCES = [taskReminders];
+
+export const sourceOf = (kind) => SOURCES.find((source) => source.kind === kind);

@@ -1,0 +1,66 @@
+// The parts that every form's schema is made of. Drafts hold what was typed; these turn it into values.
+// A problem's message is a key under `problems`, and its `params` fill the placeholders.
+import * as z from 'zod';
+import { currentLocale } from '../../store/preferences';
+import { isDay, isTime } from '../../utils/days';
+import { readNumber } from '../../utils/numbers';
+import { REMINDER_OFFSETS } from '../../utils/rules/reminders';
+import { characterCount } from '../../utils/text';
+import { InvalidDraftError } from '../failures';
+
+export function parseDraft(schema, draft) {
+  const result = schema.safeParse(draft);
+  if (result.success) return result.data;
+
+  const problems = {};
+  for (const { path, message, params } of result.error.issues) {
+    problems[path.join('.')] ??= { key: message, values: params };
+  }
+  throw new InvalidDraftError(problems);
+}
+
+export function refuse(context, message, { params, path } = {}) {
+  context.addIssue({ code: 'custom', message, params, path });
+  return z.NEVER;
+}
+
+const isBlank = (value) => value.trim() === '';
+
+const limitedText = (max, tidy) =>
+  z.string().transform((typed, context) => {
+    const text = tidy(typed).trim();
+    const length = characterCount(text);
+    return length > max ? refuse(context, 'tooLong', { params: { max, length } }) : text;
+  });
+
+// SQLite would cut a text at a NUL character, so none gets through.
+export const optionalLine = (max = 120) => limitedText(max, (typed) => typed.replace(/[\0\t\r\n]+/g, ' '));
+
+export const line = () => optionalLine().refine((text) => text !== '', 'required');
+
+export const paragraphs = () => limitedText(20_000, (typed) => typed.replaceAll('\0', ''));
+
+export const number = ({ min, max, whole = false }) =>
+  z.string().transform((typed, context) => {
+    if (isBlank(typed)) return refuse(context, 'required');
+    const { value, problem } = readNumber(typed, { whole, decimalMark: currentLocale().format.decimalMark });
+    if (problem) return refuse(context, problem);
+    return value >= min && value <= max ? value : refuse(context, 'outOfRange', { params: { min, max } });
+  });
+
+export const wholeNumber = (min, max) => number({ min, max, whole: true });
+
+export const kcal = () => wholeNumber(0, 5000);
+
+export const people = () => wholeNumber(1, 20);
+
+export const weightKg = () => number({ min: 30, max: 300 });
+
+export const day = () => z.string().refine(isDay, { error: 'notDay', abort: true });
+
+export const time = () => z.string().refine(isTime, { error: 'notTime', abort: true });
+
+export const reminderOffset = () => z.literal(REMINDER_OFFSETS).nullable();
+
+/** A field that may be left blank, and is then null. */
+export const optional = (field) => z.preprocess((typed) => (isBlank(typed) ? null : typed), field.nullable());

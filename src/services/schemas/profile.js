@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { GOAL_TYPES, targetProblem } from '../../utils/rules/weight';
+import { kcal, optional, people, refuse, time, weightKg } from './fields';
+
+export const profileSchema = z
+  .object({
+    goalType: z.enum(GOAL_TYPES),
+    dailyKcalTarget: kcal(),
+    startWeightKg: optional(weightKg()),
+    targetWeightKg: optional(weightKg()),
+    defaultPeople: people(),
+    morningTime: time(),
+    eveningTime: time(),
+  })
+  .transform((profile, context) => {
+    const problem = targetProblem(profile);
+    return problem ? refuse(context, problem, { path: ['targetWeightKg'] }) : profile;
+  });
