@@ -12,7 +12,15 @@ preventAutoHideAsync();
 // A screen that is opened by its address still has the tabs to go back to.
 export const unstable_settings = { anchor: '(tabs)' };
 
-const SCREENS = ['(tabs)', 'settings/index', 'task/form', 'task/review'];
+const SCREENS = [
+  '(tabs)',
+  'settings/index',
+  'task/form',
+  'task/review',
+  'quest/form',
+  'dream/[id]',
+  'dream/form',
+];
 
 function Screens() {
   const isOnboarded = usePreferences((preferences) => preferences.isOnboarded);

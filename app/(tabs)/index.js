@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import AddButton from '../../src/components/common/AddButton';
 import Loaded from '../../src/components/common/Loaded';
 import Screen from '../../src/components/common/Screen';
 import DayTasks from '../../src/components/tasks/DayTasks';
+import openForm from '../../src/hooks/openForm';
 import useChosenDay from '../../src/hooks/useChosenDay';
 import useLiveQuery from '../../src/hooks/useLiveQuery';
 import useLocale from '../../src/hooks/useLocale';
@@ -16,7 +16,7 @@ export default function TodayRoute() {
   const result = useLiveQuery(readDay, day, useToday());
 
   const step = (days) => chooseDay(addDays(day, days));
-  const addTask = () => router.navigate({ pathname: '/task/form', params: { date: day } });
+  const addTask = () => openForm('task', { date: day });
 
   return (
     <Screen isTab title={t('tabs.index')}>

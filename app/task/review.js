@@ -11,7 +11,9 @@ export default function ReviewRoute() {
   const result = usePagedQuery(readLeftovers, useToday());
   return (
     <Screen title={t('tasks.reviewTitle')}>
-      <Loaded result={result}>{(tasks) => <Leftovers tasks={tasks} onEndReached={result.loadMore} />}</Loaded>
+      <Loaded result={result}>
+        {({ rows }) => <Leftovers tasks={rows} onEndReached={result.loadMore} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -44,9 +44,9 @@ const selectLeftovers = (db, columns, today, limit) =>
     limit,
   );
 
-export const readLeftovers = defineQuery(['tasks'], (db, today, limit) =>
-  selectLeftovers(db, ROW_COLUMNS, today, limit),
-);
+export const readLeftovers = defineQuery(['tasks'], async (db, today, limit) => ({
+  rows: await selectLeftovers(db, ROW_COLUMNS, today, limit),
+}));
 
 export const readTask = defineQuery([], (db, id) => db.find('tasks', id));
 

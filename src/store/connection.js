@@ -47,6 +47,7 @@ export function createConnection(sqlite) {
     update,
     exec: (sql) => sqlite.execAsync(sql),
     find: (table, id) => first(`SELECT * FROM ${table} WHERE id = ?`, id),
+    toggle: (table, id, column) => run(`UPDATE ${table} SET ${column} = NOT ${column} WHERE id = ?`, id),
     remove: (table, id) => run(`DELETE FROM ${table} WHERE id = ?`, id),
 
     /** Updates the row with this id, or adds one when there is no id yet. */

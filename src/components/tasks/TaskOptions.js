@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
+import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
 import { closeSheet } from '../../store/overlays';
@@ -38,7 +38,7 @@ export default function TaskOptions({ task }) {
       <Option
         icon="create-outline"
         title={t('common.edit')}
-        onPress={() => router.navigate({ pathname: '/task/form', params: { id: task.id } })}
+        onPress={() => openForm('task', { id: task.id })}
       />
       {task.date < today && (
         <Option icon="today-outline" title={t('tasks.moveToToday')} onPress={() => move(task, today)} />

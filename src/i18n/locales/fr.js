@@ -22,6 +22,9 @@ export default {
     title: 'Titre',
     undo: 'Annuler',
     view: 'Voir',
+    cannotUndo: 'Cette action est irréversible.',
+    deleteNamed: 'Supprimer %{name}',
+    deleteTitle: 'Supprimer «\u00a0%{name}\u00a0»\u00a0?',
   },
   tabs: {
     index: 'Aujourd’hui',
@@ -60,6 +63,8 @@ export default {
     targetNotBelow: 'Pour perdre du poids, la cible doit être inférieure au poids de départ.',
     targetNotAbove: 'Pour prendre du poids, la cible doit être supérieure au poids de départ.',
     targetNotSame: 'Pour maintenir votre poids, laissez la cible vide ou égale au poids de départ.',
+    tooManyRows: 'Gardez %{max} lignes au plus.',
+    notUrl: 'Saisissez une adresse qui commence par http:// ou https://, sans espace.',
   },
   failures: {
     general: 'Cela n’a pas fonctionné. Réessayez.',
@@ -69,6 +74,7 @@ export default {
     reminders: 'Impossible de mettre les rappels à jour. L’app réessaiera à la prochaine modification.',
     scrub:
       'Vos données sont supprimées, mais leur fichier n’a pas pu être nettoyé. Libérez de l’espace et recommencez.',
+    link: 'Impossible d’ouvrir ce lien.',
   },
   storage: {
     unreadable: {
@@ -203,5 +209,56 @@ export default {
     syncHint:
       'Affiche les événements du téléphone dans votre semaine et permet d’en ajouter à ses calendriers.',
     reasons: { unavailable: 'Un navigateur n’a pas accès au calendrier du téléphone.' },
+  },
+  quests: {
+    add: 'Ajouter une quête',
+    addFirst: 'Lancer une quête',
+    newTitle: 'Nouvelle quête',
+    editTitle: 'Modifier la quête',
+    statuses: { active: 'En cours', completed: 'Terminées' },
+    empty: {
+      active: 'Aucune quête en cours. Lancez-vous un défi.',
+      completed: 'Vos quêtes accomplies apparaîtront ici.',
+    },
+    level: 'Niveau %{level}',
+    xp: '%{xp} XP',
+    progress: 'Progression vers le niveau suivant',
+    toNext: 'Encore %{xp} avant le niveau suivant',
+    difficulty: 'Difficulté',
+    difficulties: { easy: 'Facile', medium: 'Moyenne', hard: 'Difficile' },
+    reward: '%{difficulty} · %{xp} XP',
+    awards: 'Rapporte %{xp} XP.',
+    locked: 'Rouvrez cette quête pour changer sa difficulté.',
+    description: 'Description',
+    complete: 'Terminer',
+    completeNamed: 'Terminer %{title}',
+    reopen: 'Rouvrir',
+    reopenNamed: 'Rouvrir %{title}',
+    keepsXp: 'Vous gardez les XP qu’elle a rapportés.',
+  },
+  dreams: {
+    add: 'Ajouter un rêve',
+    newTitle: 'Nouveau rêve',
+    editTitle: 'Modifier le rêve',
+    detailTitle: 'Rêve',
+    horizon: 'Horizon',
+    horizons: { short: 'Court terme', long: 'Long terme', lifetime: 'Toute une vie' },
+    empty: {
+      short: 'Rien pour l’instant. Qu’aimeriez-vous faire bientôt\u00a0?',
+      long: 'Rien pour l’instant. Où vous voyez-vous dans quelques années\u00a0?',
+      lifetime: 'Rien pour l’instant. Que rêvez-vous de faire un jour\u00a0?',
+    },
+    showMore: 'Afficher la suite',
+    achieved: 'Réalisé',
+    note: 'Note',
+    links: {
+      title: 'Liens',
+      row: 'Lien %{number}',
+      add: 'Ajouter un lien',
+      remove: 'Retirer le lien %{number}',
+      full: 'Un rêve peut avoir %{max} liens au plus.',
+      label: 'Libellé',
+      url: 'URL',
+    },
   },
 };

@@ -64,3 +64,12 @@ export const reminderOffset = () => z.literal(REMINDER_OFFSETS).nullable();
 
 /** A field that may be left blank, and is then null. */
 export const optional = (field) => z.preprocess((typed) => (isBlank(typed) ? null : typed), field.nullable());
+
+/** A list of rows. One whose `typedKeys` were all left blank is dropped, not refused. */
+export const rows = (row, { max, typedKeys }) =>
+  z
+    .array(
+      z.preprocess((draft) => (typedKeys.every((key) => isBlank(draft[key])) ? null : draft), row.nullable()),
+    )
+    .refine((list) => list.length <= max, { error: 'tooManyRows', params: { max } })
+    .transform((list) => list.filter(Boolean));

@@ -1,0 +1,43 @@
+import useForm from '../../hooks/useForm';
+import useLocale from '../../hooks/useLocale';
+import { saveDream } from '../../services/dreams';
+import { HORIZONS, MAX_LINKS } from '../../utils/rules/dreams';
+import ChoiceField from '../common/ChoiceField';
+import Form from '../common/Form';
+import RowsField from '../common/RowsField';
+import TextField from '../common/TextField';
+
+const BLANK_DREAM = { title: '', horizon: 'short', note: '', links: [] };
+const BLANK_LINK = { label: '', url: '' };
+
+export default function DreamForm({ dream }) {
+  const { t } = useLocale();
+  const form = useForm(dream ?? BLANK_DREAM, (draft) => saveDream(draft, dream?.id));
+
+  return (
+    <Form form={form}>
+      <TextField label={t('common.title')} autoFocus={!dream} {...form.field('title')} />
+      <ChoiceField
+        label={t('dreams.horizon')}
+        options={HORIZONS}
+        titleOf={(horizon) => t(`dreams.horizons.${horizon}`)}
+        {...form.field('horizon')}
+      />
+      <TextField multiline label={t('dreams.note')} {...form.field('note')} />
+      <RowsField form={form} name="links" scope="dreams.links" blankRow={BLANK_LINK} max={MAX_LINKS}>
+        {(field) => (
+          <>
+            <TextField label={t('dreams.links.label')} {...field('label')} />
+            <TextField
+              label={t('dreams.links.url')}
+              inputMode="url"
+              autoCapitalize="none"
+              autoCorrect={false}
+              {...field('url')}
+            />
+          </>
+        )}
+      </RowsField>
+    </Form>
+  );
+}

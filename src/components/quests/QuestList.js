@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import useLocale from '../../hooks/useLocale';
+import usePagedQuery from '../../hooks/usePagedQuery';
+import { attempt } from '../../services/failures';
+import { completeQuest, readQuests, reopenQuest } from '../../services/quests';
+import EmptyState from '../common/EmptyState';
+import List from '../common/List';
+import Loaded from '../common/Loaded';
+import SegmentTabs from '../common/SegmentTabs';
+import LevelCard from './LevelCard';
+import QuestCard from './QuestCard';
+
+const STATUSES = ['active', 'completed'];
+
+export default function QuestList({ onAdd }) {
+  const { t } = useLocale();
+  const [chosenStatus, setChosenStatus] = useState('active');
+  const [awardCount, setAwardCount] = useState(0);
+  const result = usePagedQuery(readQuests, chosenStatus);
+
+  async function complete(id) {
+    if ((await completeQuest(id)) > 0) setAwardCount((count) => count + 1);
+  }
+  const act = (action, id) => attempt(action === 'complete' ? complete(id) : reopenQuest(id));
+
+  return (
+    <Loaded result={result}>
+      {({ status, totalXp, rows }) => (
+        <>
+          <View className="gap-3 px-4 pb-3">
+            <LevelCard totalXp={totalXp} awardCount={awardCount} />
+            <SegmentTabs
+              options={STATUSES}
+              titleOf={(option) => t(`quests.statuses.${option}`)}
+              value={status}
+              onChange={setChosenStatus}
+            />
+          </View>
+          <List
+            key={status}
+            data={rows}
+            renderItem={({ item }) => <QuestCard quest={item} onAct={act} />}
+            onEndReached={result.loadMore}
+            empty={
+              <EmptyState
+                icon="trophy-outline"
+                text={t(`quests.empty.${status}`)}
+                action={status === 'active' && { label: t('quests.addFirst'), onPress: onAdd }}
+              />
+            }
+          />
+        </>
+      )}
+    </Loaded>
+  );
+}
