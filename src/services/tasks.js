@@ -37,15 +37,20 @@ export const readDay = defineQuery(['tasks'], async (db, day, today) => ({
   ...(await selectHistory(db, today)),
 }));
 
-const selectLeftovers = (db, columns, today, limit) =>
-  db.all(
-    `SELECT ${columns} FROM tasks WHERE done = 0 AND date < ? ORDER BY ${DISPLAY_ORDER} LIMIT ?`,
-    today,
-    limit,
-  );
+const LEFTOVERS = `SELECT * FROM tasks WHERE done = 0 AND date < ?1 ORDER BY ${DISPLAY_ORDER}`;
 
-export const readLeftovers = defineQuery(['tasks'], async (db, today, limit) => ({
-  rows: await selectLeftovers(db, ROW_COLUMNS, today, limit),
+/** Unfinished tasks from before today, with those of `tickedIds` kept in their place once they are done. */
+export const readLeftovers = defineQuery(['tasks'], async (db, today, tickedIds, limit) => ({
+  rows: await db.all(
+    `SELECT ${ROW_COLUMNS} FROM (
+       SELECT * FROM (${LEFTOVERS} LIMIT ?3)
+       UNION ALL
+       SELECT tasks.* FROM json_each(?2) CROSS JOIN tasks ON tasks.id = value WHERE done = 1 AND date < ?1
+     ) ORDER BY ${DISPLAY_ORDER}`,
+    today,
+    JSON.stringify(tickedIds),
+    limit,
+  ),
 }));
 
 export const readTask = defineQuery([], (db, id) => db.find('tasks', id));
@@ -104,10 +109,8 @@ export const moveTask = (id, date) =>
     moveToEndOfDay(db, await db.all('SELECT * FROM tasks WHERE id = ?', id), date),
   );
 
-const NO_LIMIT = -1;
-
 export const moveLeftoversToToday = (today) =>
-  write(['tasks'], async (db) => moveToEndOfDay(db, await selectLeftovers(db, '*', today, NO_LIMIT), today));
+  write(['tasks'], async (db) => moveToEndOfDay(db, await db.all(LEFTOVERS, today), today));
 
 /** Takes changes back, last first. What was edited or ticked since a move stays as it now is. */
 export const undoTaskChanges = (changes) =>

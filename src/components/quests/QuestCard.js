@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
 import Button from '../common/Button';
@@ -9,7 +8,7 @@ import Touchable from '../common/Touchable';
 
 const DIFFICULTY_TONES = { easy: 'good', medium: 'warm', hard: 'danger' };
 
-function QuestCard({ quest, onAct }) {
+export default function QuestCard({ quest, onPress }) {
   const { t } = useLocale();
   const { id, title, difficulty, xp, summary } = quest;
   const action = quest.status === 'active' ? 'complete' : 'reopen';
@@ -35,11 +34,9 @@ function QuestCard({ quest, onAct }) {
         kind="soft"
         title={t(`quests.${action}`)}
         label={t(`quests.${action}Named`, { title })}
-        onPress={() => onAct(action, id)}
+        onPress={onPress}
         className="max-w-32"
       />
     </Card>
   );
 }
-
-export default memo(QuestCard);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import usePagedQuery from '../../hooks/usePagedQuery';
@@ -12,6 +12,7 @@ import LevelCard from './LevelCard';
 import QuestCard from './QuestCard';
 
 const STATUSES = ['active', 'completed'];
+const HOLD_MS = 450;
 
 export default function QuestList({ onAdd }) {
   const { t } = useLocale();
@@ -19,10 +20,19 @@ export default function QuestList({ onAdd }) {
   const [awardCount, setAwardCount] = useState(0);
   const result = usePagedQuery(readQuests, chosenStatus);
 
-  async function complete(id) {
-    if ((await completeQuest(id)) > 0) setAwardCount((count) => count + 1);
+  // The cards hold still for a moment, or a double tap would land on the quest that moves up.
+  const [held, setHeld] = useState(null);
+  useEffect(() => {
+    if (!held) return;
+    const timer = setTimeout(() => setHeld(null), HOLD_MS);
+    return () => clearTimeout(timer);
+  }, [held]);
+
+  async function changeStatus({ id, status }) {
+    setHeld({ ...(held?.status === status ? held : result.data) });
+    if (status === 'completed') await reopenQuest(id);
+    else if ((await completeQuest(id)) > 0) setAwardCount((count) => count + 1);
   }
-  const act = (action, id) => attempt(action === 'complete' ? complete(id) : reopenQuest(id));
 
   return (
     <Loaded result={result}>
@@ -39,8 +49,8 @@ export default function QuestList({ onAdd }) {
           </View>
           <List
             key={status}
-            data={rows}
-            renderItem={({ item }) => <QuestCard quest={item} onAct={act} />}
+            data={held?.status === status ? held.rows : rows}
+            renderItem={({ item }) => <QuestCard quest={item} onPress={() => attempt(changeStatus(item))} />}
             onEndReached={result.loadMore}
             empty={
               <EmptyState

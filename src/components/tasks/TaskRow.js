@@ -16,7 +16,7 @@ import { move, remove, toggle } from './taskActions';
 import TaskOptions from './TaskOptions';
 
 /** In the review of leftovers a row names its day, and offers to move to today. */
-function TaskRow({ task, isLeftover = false, isHighlighted = false }) {
+function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = toggle }) {
   const { t, format } = useLocale();
   const today = useToday();
   // Judged as if unticked, so that a late task keeps its second line, and its height, once ticked.
@@ -42,7 +42,7 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false }) {
           title={task.title}
           label={[task.title, when, reminder, late].filter(Boolean).join(', ')}
           isChecked={task.done}
-          onPress={() => toggle(task)}
+          onPress={() => onToggle(task)}
           onLongPress={showOptions}
           className="flex-1 self-stretch pl-4"
         >
