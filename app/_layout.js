@@ -20,6 +20,9 @@ const SCREENS = [
   'quest/form',
   'dream/[id]',
   'dream/form',
+  'recipe/index',
+  'recipe/form',
+  'shopping/index',
 ];
 
 function Screens() {

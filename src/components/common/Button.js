@@ -17,7 +17,7 @@ export default function Button({ title, label = title, icon, kind = 'main', clas
   return (
     <Touchable
       label={label}
-      className={`flex-row items-center justify-center gap-2 rounded-full py-2 ${frame} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-full py-2 ${frame} ${props.disabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}

@@ -3,8 +3,16 @@ import CheckMark from './CheckMark';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** A row that is one checkbox. `children` go under its title. */
-export default function CheckRow({ title, label = title, isChecked, className = '', children, ...props }) {
+/** A row that is one checkbox. `children` go under its title, and `trailing` at its end. */
+export default function CheckRow({
+  title,
+  label = title,
+  isChecked,
+  className = '',
+  trailing,
+  children,
+  ...props
+}) {
   return (
     <Touchable
       role="checkbox"
@@ -24,6 +32,7 @@ export default function CheckRow({ title, label = title, isChecked, className = 
         </Text>
         {children}
       </View>
+      {trailing}
     </Touchable>
   );
 }

@@ -40,12 +40,12 @@ export const line = () => optionalLine().refine((text) => text !== '', 'required
 
 export const paragraphs = () => limitedText(20_000, (typed) => typed.replaceAll('\0', ''));
 
-export const number = ({ min, max, whole = false }) =>
+export const number = ({ min, max, whole = false, rangeProblem = 'outOfRange' }) =>
   z.string().transform((typed, context) => {
     if (isBlank(typed)) return refuse(context, 'required');
     const { value, problem } = readNumber(typed, { whole, decimalMark: currentLocale().format.decimalMark });
     if (problem) return refuse(context, problem);
-    return value >= min && value <= max ? value : refuse(context, 'outOfRange', { params: { min, max } });
+    return value >= min && value <= max ? value : refuse(context, rangeProblem, { params: { min, max } });
   });
 
 export const wholeNumber = (min, max) => number({ min, max, whole: true });
@@ -73,3 +73,7 @@ export const rows = (row, { max, typedKeys }) =>
     )
     .refine((list) => list.length <= max, { error: 'tooManyRows', params: { max } })
     .transform((list) => list.filter(Boolean));
+
+export const quantity = () => number({ min: 0.000001, max: 100_000, rangeProblem: 'notQuantity' });
+
+export const chosenId = () => z.string({ error: 'notChosen' });

@@ -1,0 +1,6 @@
+import CatalogueList from '../../src/components/common/CatalogueList';
+import recipeCatalogue from '../../src/components/menu/recipeCatalogue';
+
+export default function RecipesRoute() {
+  return <CatalogueList catalogue={recipeCatalogue} isSearchable />;
+}

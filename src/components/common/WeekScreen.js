@@ -1,0 +1,20 @@
+import useChosenWeek from '../../hooks/useChosenWeek';
+import useLiveQuery from '../../hooks/useLiveQuery';
+import useLocale from '../../hooks/useLocale';
+import { useMoment } from '../../store/moment';
+import Loaded from './Loaded';
+import Screen from './Screen';
+
+/** A tab about one week. `query(monday, { today, zone })` loads it, and `Content` draws the reply. */
+export default function WeekScreen({ tab, query, Content }) {
+  const { t } = useLocale();
+  const week = useChosenWeek();
+  const today = useMoment((moment) => moment.today);
+  const zone = useMoment((moment) => moment.zone);
+  const result = useLiveQuery(query, week.monday, { today, zone });
+  return (
+    <Screen isTab title={t(`tabs.${tab}`)}>
+      <Loaded result={result}>{(data) => <Content {...data} week={week} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import useForm from '../../hooks/useForm';
+import useLocale from '../../hooks/useLocale';
+import { saveRecipe } from '../../services/recipes';
+import { MAX_INGREDIENTS, UNITS } from '../../utils/rules/shopping';
+import ChoiceField from '../common/ChoiceField';
+import Form from '../common/Form';
+import NumberField from '../common/NumberField';
+import RowsField from '../common/RowsField';
+import TextField from '../common/TextField';
+
+const BLANK_RECIPE = { name: '', baseServings: '2', kcalPerServing: '', ingredients: [] };
+const BLANK_INGREDIENT = { name: '', quantity: '', unit: 'g' };
+
+const toDraft = (recipe, { editable }) => ({
+  name: recipe.name,
+  baseServings: editable(recipe.baseServings),
+  kcalPerServing: editable(recipe.kcalPerServing),
+  ingredients: recipe.ingredients.map((ingredient) => ({
+    ...ingredient,
+    quantity: editable(ingredient.quantity),
+  })),
+});
+
+export default function RecipeForm({ recipe }) {
+  const { t, format } = useLocale();
+  const form = useForm(recipe ? toDraft(recipe, format) : BLANK_RECIPE, (draft) =>
+    saveRecipe(draft, recipe?.id),
+  );
+
+  return (
+    <Form form={form}>
+      <TextField label={t('common.name')} autoFocus={!recipe} {...form.field('name')} />
+      <View className="flex-row gap-3">
+        <NumberField label={t('recipes.baseServings')} {...form.field('baseServings')} className="flex-1" />
+        <NumberField label={t('recipes.kcal')} {...form.field('kcalPerServing')} className="flex-1" />
+      </View>
+      <RowsField
+        form={form}
+        name="ingredients"
+        scope="recipes.ingredients"
+        blankRow={BLANK_INGREDIENT}
+        max={MAX_INGREDIENTS}
+      >
+        {(field) => (
+          <>
+            <View className="flex-row gap-3">
+              <TextField label={t('recipes.ingredients.name')} {...field('name')} className="flex-3" />
+              <NumberField isDecimal label={t('common.quantity')} {...field('quantity')} className="flex-2" />
+            </View>
+            <ChoiceField
+              label={t('recipes.ingredients.unit')}
+              options={UNITS}
+              titleOf={(unit) => t(`units.${unit}`)}
+              {...field('unit')}
+            />
+          </>
+        )}
+      </RowsField>
+    </Form>
+  );
+}
