@@ -23,6 +23,10 @@ const SCREENS = [
   'recipe/index',
   'recipe/form',
   'shopping/index',
+  'workout/index',
+  'workout/form',
+  'weight/index',
+  'weight/form',
 ];
 
 function Screens() {

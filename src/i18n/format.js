@@ -57,7 +57,8 @@ export function createFormat({ tag, uses24HourClock, t }) {
     time: (value) => clock(value, 'time'),
     hour: (hour) => clock(timeOfHour(hour), is24Hour ? 'time' : 'hour'),
     number,
-    signed: (value) => (value > 0 ? '+' : '') + number(value),
+    signed: (value, digits) => (value > 0 ? '+' : '') + number(value, digits),
+    kg: (value) => `${number(value, 2)} kg`,
     /** A stored number as a field shows it for editing: every digit, no grouping. */
     editable: (value) => (value === null ? '' : String(value).replace('.', decimalMark)),
   };

@@ -6,8 +6,9 @@
 //                 each { id, itemId, title, day, time, fireAt }
 //   isCurrent     (db, reminder) => whether one that has rung still holds
 //   buttons       action => (db, reminder, now) => the write that the button makes
+import { sportReminders } from './sportReminders';
 import { taskReminders } from './taskReminders';
 
-export const SOURCES = [taskReminders];
+export const SOURCES = [taskReminders, sportReminders];
 
 export const sourceOf = (kind) => SOURCES.find((source) => source.kind === kind);

@@ -17,3 +17,9 @@ export function goalPercent({ startWeightKg: start, targetWeightKg: target }, la
   // Rounding must not announce a goal that is not reached.
   return share >= 1 ? 100 : clamp(Math.round(100 * share), 0, 99);
 }
+
+export const hasGoalWeights = ({ goalType, startWeightKg, targetWeightKg }) =>
+  startWeightKg !== null && (goalType === 'maintain' || targetWeightKg !== null);
+
+export const kgFromStart = ({ startWeightKg }, kg) =>
+  (Math.round(kg * 100) - Math.round(startWeightKg * 100)) / 100;

@@ -1,0 +1,7 @@
+import WeekScreen from '../../src/components/common/WeekScreen';
+import Overview from '../../src/components/dashboard/Overview';
+import { readDashboard } from '../../src/services/dashboard';
+
+export default function DashboardRoute() {
+  return <WeekScreen tab="dashboard" query={readDashboard} Content={Overview} />;
+}

@@ -1,0 +1,6 @@
+import CatalogueList from '../../src/components/common/CatalogueList';
+import workoutCatalogue from '../../src/components/sport/workoutCatalogue';
+
+export default function WorkoutsRoute() {
+  return <CatalogueList catalogue={workoutCatalogue} />;
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import useForm from '../../hooks/useForm';
+import useLocale from '../../hooks/useLocale';
+import { attempt } from '../../services/failures';
+import { clearSession, planSession, toggleSessionDone } from '../../services/sessions';
+import { SPORT_SLOTS } from '../../utils/rules/calories';
+import Button from '../common/Button';
+import CheckMark from '../common/CheckMark';
+import SlotForm from '../common/SlotForm';
+import SlotGrid from '../common/SlotGrid';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import WeekPicker from '../common/WeekPicker';
+import workoutCatalogue from './workoutCatalogue';
+
+function SessionForm({ cell, onClear }) {
+  const form = useForm({ workoutId: cell.plan?.workoutId ?? null }, (draft) => planSession(cell, draft));
+  return (
+    <SlotForm
+      form={form}
+      choice={form.field('workoutId')}
+      catalogue={workoutCatalogue}
+      onClear={cell.plan && onClear}
+    />
+  );
+}
+
+function DoneBox({ cell }) {
+  const { t } = useLocale();
+  const { id, done } = cell.plan;
+  return (
+    <Touchable
+      role="checkbox"
+      label={t('sport.cellDone', { cell: cell.name })}
+      aria-checked={done}
+      onPress={() => attempt(toggleSessionDone(id))}
+      className="min-h-11 flex-row items-center gap-2 border-t border-line px-3"
+    >
+      <CheckMark isChecked={done} />
+      <Text variant="label" tone={done ? 'good' : 'muted'} className="flex-1">
+        {t('sport.done')}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function SportWeek({ monday, sessions, week }) {
+  const { t } = useLocale();
+
+  const header = (
+    <>
+      <WeekPicker monday={monday} week={week} />
+      <Button
+        kind="soft"
+        icon="barbell-outline"
+        title={t('workouts.title')}
+        onPress={() => router.navigate('/workout')}
+      />
+    </>
+  );
+  const detailOf = ({ done, kcalBurned, durationMin }) =>
+    done ? t('common.kcal', { kcal: kcalBurned }) : t('sport.minutes', { minutes: durationMin });
+
+  return (
+    <SlotGrid
+      monday={monday}
+      slots={SPORT_SLOTS}
+      plans={sessions}
+      header={header}
+      detailOf={detailOf}
+      accessoryFor={(cell) => <DoneBox cell={cell} />}
+      sheetFor={(cell, clear) => <SessionForm cell={cell} onClear={clear} />}
+      onClear={clearSession}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import useForm from '../../hooks/useForm';
+import useLocale from '../../hooks/useLocale';
+import { saveWorkout } from '../../services/workouts';
+import { INTENSITIES, MAX_EXERCISES } from '../../utils/rules/calories';
+import ChoiceField from '../common/ChoiceField';
+import Form from '../common/Form';
+import NumberField from '../common/NumberField';
+import RowsField from '../common/RowsField';
+import TextField from '../common/TextField';
+
+const BLANK_WORKOUT = { name: '', durationMin: '30', intensity: 'medium', exercises: [] };
+const BLANK_EXERCISE = { name: '', sets: '', reps: '', seconds: '' };
+const COUNTS = ['sets', 'reps', 'seconds'];
+
+const toDraft = (workout, { editable }) => ({
+  ...workout,
+  durationMin: editable(workout.durationMin),
+  exercises: workout.exercises.map((exercise) => ({
+    ...exercise,
+    ...Object.fromEntries(COUNTS.map((count) => [count, editable(exercise[count])])),
+  })),
+});
+
+export default function WorkoutForm({ workout }) {
+  const { t, format } = useLocale();
+  const form = useForm(workout ? toDraft(workout, format) : BLANK_WORKOUT, (draft) =>
+    saveWorkout(draft, workout?.id),
+  );
+
+  return (
+    <Form form={form}>
+      <TextField label={t('common.name')} autoFocus={!workout} {...form.field('name')} />
+      <NumberField label={t('workouts.duration')} {...form.field('durationMin')} />
+      <ChoiceField
+        label={t('workouts.intensity')}
+        options={INTENSITIES}
+        titleOf={(intensity) => t(`workouts.intensities.${intensity}`)}
+        {...form.field('intensity')}
+      />
+      <RowsField
+        form={form}
+        name="exercises"
+        scope="workouts.exercises"
+        blankRow={BLANK_EXERCISE}
+        max={MAX_EXERCISES}
+      >
+        {(field) => (
+          <>
+            <TextField label={t('workouts.exercises.name')} {...field('name')} />
+            <View className="flex-row gap-2">
+              {COUNTS.map((count) => (
+                <NumberField
+                  key={count}
+                  label={t(`workouts.exercises.${count}`)}
+                  {...field(count)}
+                  className="flex-1"
+                />
+              ))}
+            </View>
+          </>
+        )}
+      </RowsField>
+    </Form>
+  );
+}
