@@ -20,6 +20,7 @@ const SCREENS = [
   'quest/form',
   'dream/[id]',
   'dream/form',
+  'event/form',
   'recipe/index',
   'recipe/form',
   'shopping/index',

@@ -1,10 +1,17 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useEffect } from 'react';
+import { enableScreens } from 'react-native-screens';
 import TabBar, { TAB_ICONS } from '../../src/components/shell/TabBar';
 import useReminders from '../../src/hooks/useReminders';
+import { startCalendarSync } from '../../src/services/calendarSync';
+
+// Already on for phones. On the web it hides the other tabs, which would otherwise still take the focus.
+enableScreens();
 
 export default function TabsLayout() {
   // The tabs stay mounted under every other screen, and by now a tapped reminder has somewhere to go.
   useReminders();
+  useEffect(() => startCalendarSync(), []);
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {Object.keys(TAB_ICONS).map((name) => (

@@ -6,6 +6,7 @@ import { emptyDatabase, NewerDatabaseError, openDatabase, scrubDatabase } from '
 import { followMinutes, refreshMoment } from '../store/moment';
 import { forgetPreferences, loadPreferences, markOnboarded, refreshLocale } from '../store/preferences';
 import { dismissAllToasts } from '../store/toasts';
+import { switchCalendarSync } from './calendarSync';
 import { attempt } from './failures';
 import { readProfile } from './profile';
 import { allowReminders, cancelAllReminders } from './reminders/engine';
@@ -38,10 +39,11 @@ export function followDevice() {
   };
 }
 
-export async function finishOnboarding() {
+export async function finishOnboarding({ wantsCalendar }) {
   await markOnboarded();
   // The prompts come over Today, so one that is never answered blocks nothing.
   await attempt(allowReminders(), 'failures.reminders');
+  if (wantsCalendar) await switchCalendarSync(true);
 }
 
 export async function deleteEverything() {

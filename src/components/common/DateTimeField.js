@@ -7,7 +7,8 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** `mode` is 'date', for a YYYY-MM-DD value, or 'time', for HH:mm. No value is ''. */
-export default function DateTimeField({ mode, label, value, onChange, error, hint, className }) {
+export default function DateTimeField({ mode, value, onChange, ...field }) {
+  const { label, error } = field;
   const { t, format } = useLocale();
   const today = useToday();
   const show = () => (mode === 'date' ? format.dayFrom(today, value) : format.time(value));
@@ -19,7 +20,7 @@ export default function DateTimeField({ mode, label, value, onChange, error, hin
   }
 
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field {...field}>
       <Touchable label={`${label}, ${text}`} onPress={pick} className={`justify-center ${inputFrame(error)}`}>
         <Text variant="input" tone={value ? 'body' : 'muted'}>
           {text}

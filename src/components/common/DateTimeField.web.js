@@ -1,9 +1,10 @@
 import Field, { inputFrame } from './Field';
 
 /** The browser's own date or time input. */
-export default function DateTimeField({ mode, label, value, onChange, error, hint, className, onKeyDown }) {
+export default function DateTimeField({ mode, value, onChange, onKeyDown, ...field }) {
+  const { label, error } = field;
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field {...field}>
       <input
         type={mode}
         aria-label={label}

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Text from './Text';
 
@@ -5,7 +6,14 @@ export const inputFrame = (error) =>
   `min-h-14 rounded-field border bg-surface px-4 ${error ? 'border-danger' : 'border-edge'}`;
 
 /** A label above a control, and its error or hint below. */
-export default function Field({ label, error, hint, className = '', children }) {
+export default function Field({ label, error, hint, focusRequest, className = '', children }) {
+  const errorText = useRef(null);
+
+  // A browser scrolls to the focused control but not to the error under it; phones leave room through FormBody.
+  useEffect(() => {
+    if (focusRequest) errorText.current?.scrollIntoView?.({ block: 'nearest' });
+  }, [focusRequest]);
+
   return (
     <View className={`gap-1.5 ${className}`}>
       {label && (
@@ -15,7 +23,7 @@ export default function Field({ label, error, hint, className = '', children }) 
       )}
       {children}
       {error && (
-        <Text role="alert" aria-live="assertive" tone="danger">
+        <Text ref={errorText} role="alert" aria-live="assertive" tone="danger">
           {error}
         </Text>
       )}

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 
-const FOOTER_CLEARANCE = 110;
+// The footer's height, and two lines for the error under a field.
+const FOOTER_CLEARANCE = 130;
 
 /** Fields that scroll clear of the keyboard, and a `footer` that rides on top of it. */
 export default function FormBody({ footer, children }) {

@@ -11,7 +11,7 @@ export default function TextField({ label, error, hint, onChange, focusRequest, 
   }, [focusRequest]);
 
   return (
-    <Field label={label} error={error} hint={hint} className={className}>
+    <Field label={label} error={error} hint={hint} focusRequest={focusRequest} className={className}>
       <TextInput
         ref={input}
         aria-label={label}

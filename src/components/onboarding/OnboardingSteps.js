@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
-import { IS_BROWSER } from '../../services/system';
 import { attempt } from '../../services/failures';
 import { finishOnboarding } from '../../services/lifecycle';
 import Button from '../common/Button';
 import FormBody from '../common/FormBody';
 import Icon from '../common/Icon';
 import LeadCard from '../common/LeadCard';
-import SwitchRow from '../common/SwitchRow';
 import Text from '../common/Text';
+import CalendarSyncSwitch from '../settings/CalendarSyncSwitch';
 import GoalFields from '../settings/GoalFields';
 import LanguageField from '../settings/LanguageField';
 import useProfileForm from '../settings/useProfileForm';
@@ -60,15 +59,7 @@ export default function OnboardingSteps({ profile }) {
       </LeadCard>
       {name === 'welcome' && <LanguageField />}
       {name === 'goal' && <GoalFields form={form} />}
-      {name === 'access' && (
-        <SwitchRow
-          label={t('calendar.sync')}
-          hint={t(IS_BROWSER ? 'calendar.reasons.unavailable' : 'calendar.syncHint')}
-          value={wantsCalendar}
-          disabled={IS_BROWSER}
-          onChange={setWantsCalendar}
-        />
-      )}
+      {name === 'access' && <CalendarSyncSwitch value={wantsCalendar} onChange={setWantsCalendar} />}
     </FormBody>
   );
 }

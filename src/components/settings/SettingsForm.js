@@ -7,6 +7,7 @@ import ChoiceField from '../common/ChoiceField';
 import DateTimeField from '../common/DateTimeField';
 import Form from '../common/Form';
 import Section from '../common/Section';
+import CalendarSettings from './CalendarSettings';
 import DataSettings from './DataSettings';
 import GoalFields from './GoalFields';
 import LanguageField from './LanguageField';
@@ -56,6 +57,7 @@ export default function SettingsForm({ profile }) {
         </View>
       </Section>
       <ReminderSettings profile={profile} />
+      <CalendarSettings profile={profile} />
       <DataSettings />
     </Form>
   );

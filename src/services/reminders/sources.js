@@ -6,9 +6,10 @@
 //                 each { id, itemId, title, day, time, fireAt }
 //   isCurrent     (db, reminder) => whether one that has rung still holds
 //   buttons       action => (db, reminder, now) => the write that the button makes
+import { eventReminders } from './eventReminders';
 import { sportReminders } from './sportReminders';
 import { taskReminders } from './taskReminders';
 
-export const SOURCES = [taskReminders, sportReminders];
+export const SOURCES = [taskReminders, eventReminders, sportReminders];
 
 export const sourceOf = (kind) => SOURCES.find((source) => source.kind === kind);

@@ -1,0 +1,7 @@
+import WeekScreen from '../../src/components/common/WeekScreen';
+import CalendarWeek from '../../src/components/calendar/CalendarWeek';
+import { readCalendarWeek } from '../../src/services/events';
+
+export default function CalendarRoute() {
+  return <WeekScreen tab="calendar" query={readCalendarWeek} Content={CalendarWeek} />;
+}

@@ -1,0 +1,13 @@
+import EditorScreen from '../../src/components/common/EditorScreen';
+import EventForm from '../../src/components/calendar/EventForm';
+import useDayParam from '../../src/hooks/useDayParam';
+import { readEvent } from '../../src/services/events';
+
+export default function EventFormRoute() {
+  const day = useDayParam();
+  return (
+    <EditorScreen module="calendar" query={readEvent}>
+      {(event) => <EventForm event={event} day={day} />}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import useForm from '../../hooks/useForm';
+import useLocale from '../../hooks/useLocale';
+import { deleteEvent, saveEvent } from '../../services/events';
+import { readMoment } from '../../store/moment';
+import { usePhoneCalendar } from '../../store/phoneCalendar';
+import { HOUR_MS, minutesOf, timeOfHour } from '../../utils/days';
+import { ALL_DAY_START, endAfter, toClockTimes } from '../../utils/rules/eventTimes';
+import ChoiceField from '../common/ChoiceField';
+import DeleteButton from '../common/DeleteButton';
+import Form from '../common/Form';
+import Notice from '../common/Notice';
+import TextField from '../common/TextField';
+import ReminderField from '../reminders/ReminderField';
+import EventTimesFields from './EventTimesFields';
+
+function toDraft(event, day) {
+  const { time, zone } = readMoment();
+  if (event) {
+    const { title, recurrence, reminderMin, deviceCalendarId } = event;
+    return { title, recurrence, reminderMin, deviceCalendarId, ...toClockTimes(event, zone) };
+  }
+  const start = { startDate: day, startTime: timeOfHour(Math.min(22, Math.floor(minutesOf(time) / 60) + 1)) };
+  const choices = { title: '', recurrence: 'none', reminderMin: null, deviceCalendarId: null, allDay: false };
+  return { ...choices, ...start, ...endAfter(start, HOUR_MS) };
+}
+
+function CalendarField({ savedId, ...field }) {
+  const { t } = useLocale();
+  const calendars = usePhoneCalendar((phone) => phone.calendars);
+  const writableIds = calendars.filter(({ isWritable }) => isWritable).map(({ id }) => id);
+  const titleOf = (id) =>
+    calendars.find((calendar) => calendar.id === id)?.title ?? t('calendar.phoneCalendar');
+  return (
+    <ChoiceField
+      label={t('calendar.target')}
+      options={[...new Set([null, savedId, ...writableIds])]}
+      titleOf={(id) => (id === null ? t('calendar.appOnly') : titleOf(id))}
+      {...field}
+    />
+  );
+}
+
+/** `day` is where a new event starts. */
+export default function EventForm({ event, day }) {
+  const { t } = useLocale();
+  const form = useForm(toDraft(event, day), (draft) => saveEvent(draft, event?.id));
+  const { allDay, startDate, startTime, recurrence } = form.draft;
+  const isSeries = Boolean(event) && event.recurrence !== 'none';
+  // Writing a rule that the app cannot read would destroy it.
+  const isCustom = recurrence === 'custom';
+
+  const startsOn =
+    recurrence === 'none' ? { day: startDate, time: allDay ? ALL_DAY_START : startTime } : null;
+  const consequences = [isSeries && 'deletesSeries', event?.deviceEventId && 'deletesOnPhone'].filter(
+    Boolean,
+  );
+
+  return (
+    <Form form={form}>
+      {isSeries && (
+        <Notice icon="repeat" text={t(isCustom ? 'calendar.customRule' : 'calendar.wholeSeries')} />
+      )}
+      <TextField label={t('common.title')} autoFocus={!event} {...form.field('title')} />
+      {!isCustom && <EventTimesFields form={form} />}
+      <ReminderField
+        setting="notifEvents"
+        startsOn={startsOn}
+        hint={t(allDay ? 'calendar.ringsAllDay' : 'calendar.ringsEachTime')}
+        {...form.field('reminderMin')}
+      />
+      {!isCustom && (
+        <CalendarField savedId={event?.deviceCalendarId ?? null} {...form.field('deviceCalendarId')} />
+      )}
+      {event && (
+        <DeleteButton
+          name={event.title || t('calendar.untitled')}
+          message={[...consequences.map((key) => t(`calendar.${key}`)), t('common.cannotUndo')].join(' ')}
+          form={form}
+          onDelete={() => deleteEvent(event.id)}
+        />
+      )}
+    </Form>
+  );
+}

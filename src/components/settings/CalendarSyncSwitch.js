@@ -1,0 +1,9 @@
+import useLocale from '../../hooks/useLocale';
+import { IS_BROWSER } from '../../services/system';
+import SwitchRow from '../common/SwitchRow';
+
+export default function CalendarSyncSwitch(props) {
+  const { t } = useLocale();
+  const hint = t(IS_BROWSER ? 'calendar.reasons.unavailable' : 'calendar.syncHint');
+  return <SwitchRow label={t('calendar.sync')} hint={hint} disabled={IS_BROWSER} {...props} />;
+}

@@ -1,0 +1,91 @@
+import { announce, onChange } from '../store/changes';
+import { read, write } from '../store/database';
+import { readMoment } from '../store/moment';
+import { noReading, usePhoneCalendar } from '../store/phoneCalendar';
+import { addDays } from '../utils/days';
+import { createQueue } from '../utils/queue';
+import { followPhone, syncWindow } from '../utils/rules/phoneCopy';
+import { instantAt } from '../utils/zones';
+import { DeviceCalendar } from './device/deviceCalendar';
+import { changeProfile, readProfile } from './profile';
+
+/** Readings and writes take turns, so that an older reading never overwrites a newer edit. */
+export const inCalendarTurn = createQueue();
+
+export async function connectionStatus() {
+  const permission = await DeviceCalendar.permission();
+  if (permission === 'unavailable') return 'unavailable';
+  if (!(await readProfile()).calendarSync) return 'off';
+  return permission === 'granted' ? 'connected' : 'denied';
+}
+
+/** Brings the app's copies in line with the phone. A copy goes only when the phone says, by id, that it is gone. */
+async function followOwnEvents(phoneEvents, firstDay) {
+  const copies = await read((db) =>
+    db.all(
+      `SELECT * FROM events WHERE deviceEventId IS NOT NULL
+       AND (recurrence <> 'none' OR endDay >= ? OR deviceEventId IN (SELECT value FROM json_each(?)))`,
+      firstDay,
+      JSON.stringify(phoneEvents.map(({ seriesId }) => seriesId)),
+    ),
+  );
+
+  const goneIds = [];
+  const changed = [];
+  for (const copy of copies) {
+    const found = await DeviceCalendar.find(copy.deviceEventId);
+    if (!found) {
+      goneIds.push(copy.id);
+      continue;
+    }
+    const listed = phoneEvents.filter(({ id }) => id === found.id);
+    const fields = followPhone(copy, found, listed);
+    if (Object.entries(fields).some(([key, value]) => copy[key] !== value))
+      changed.push({ id: copy.id, fields });
+  }
+  if (goneIds.length + changed.length === 0) return;
+
+  await write([], async (db) => {
+    await db.removeAll('events', goneIds);
+    for (const { id, fields } of changed) await db.update('events', id, fields);
+  });
+}
+
+async function takeReading() {
+  const status = await connectionStatus();
+  if (status !== 'connected') return noReading(status);
+
+  const { today, zone } = readMoment();
+  const { firstDay, lastDay } = syncWindow(today);
+  const calendars = await DeviceCalendar.list();
+  const events = await DeviceCalendar.events(
+    instantAt(firstDay, '00:00', zone),
+    instantAt(addDays(lastDay, 1), '00:00', zone),
+  );
+  await followOwnEvents(events, firstDay);
+  return { status, calendars, events, firstDay, lastDay };
+}
+
+/** Reads the phone's calendar again. A failure shows as the banner, with no events, and never rejects. */
+export const syncCalendar = () =>
+  inCalendarTurn(async () => {
+    const reading = await takeReading().catch((error) => {
+      console.error(error);
+      return noReading('failed');
+    });
+    const wasConnected = usePhoneCalendar.getState().status === 'connected';
+    usePhoneCalendar.setState(reading);
+    if (wasConnected || reading.status === 'connected') announce(['events']);
+  });
+
+/** Syncs now and on each return to the foreground, until the returned function is called. */
+export function startCalendarSync() {
+  syncCalendar();
+  return onChange(['foreground'], syncCalendar);
+}
+
+export async function switchCalendarSync(isOn) {
+  await changeProfile({ calendarSync: isOn });
+  if (isOn && (await DeviceCalendar.permission()) === 'askable') await DeviceCalendar.requestPermission();
+  await syncCalendar();
+}

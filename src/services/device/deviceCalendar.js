@@ -1,0 +1,86 @@
+// The DeviceCalendar on phones. Its events have the shape that `fromPhoneEvent` gives them.
+import * as Calendar from 'expo-calendar/legacy';
+import { readZone } from '../../utils/clock';
+import { DAY_MS } from '../../utils/days';
+import { clockAt } from '../../utils/zones';
+import { toPermission } from './permission';
+import { fieldsToCarry, fieldsToResend, fromPhoneEvent, IS_ANDROID, toPhoneSchedule } from './phoneEvents';
+
+// Android returns only events that lie wholly inside the range, so it is asked for a far wider one.
+const PADDING_MS = (IS_ANDROID ? 120 : 1) * DAY_MS;
+const NOT_FOUND_CODES = ['E_EVENT_NOT_FOUND', 'ERR_EVENT_NOT_FOUND'];
+// Without this, iOS changes only the first occurrence.
+const WHOLE_SERIES = { futureEvents: true };
+
+const permission = async () => toPermission(await Calendar.getCalendarPermissionsAsync());
+
+async function list() {
+  if ((await permission()) !== 'granted') return [];
+  // Without the entity type, iOS would demand access to Reminders too.
+  const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+  return calendars
+    .filter(({ isVisible }) => isVisible !== false)
+    .map(({ id, title, allowsModifications }) => ({ id, title, isWritable: allowsModifications }));
+}
+
+/** Null only when the phone says that there is no such event; any other failure is thrown. */
+async function findRaw(id) {
+  try {
+    return await Calendar.getEventAsync(id);
+  } catch (error) {
+    if (NOT_FOUND_CODES.includes(error.code)) return null;
+    throw error;
+  }
+}
+
+function overlaps(event, from, to) {
+  if (!event.allDay) return event.startsAt < to && (event.endsAt > from || event.startsAt >= from);
+  const zone = readZone();
+  return event.startDay <= clockAt(to - 1, zone).day && event.endDay >= clockAt(from, zone).day;
+}
+
+export const DeviceCalendar = {
+  permission,
+  list,
+  requestPermission: () => Calendar.requestCalendarPermissionsAsync(),
+
+  /** Android crashes on saving an endless all-day series. */
+  canHold: ({ allDay, recurrence }) => !(IS_ANDROID && allDay && recurrence !== 'none'),
+
+  /** Every occurrence between two instants, already expanded by the phone. */
+  async events(from, to) {
+    const ids = (await list()).map(({ id }) => id);
+    if (ids.length === 0) return [];
+    const raw = await Calendar.getEventsAsync(ids, new Date(from - PADDING_MS), new Date(to + PADDING_MS));
+    return raw.map(fromPhoneEvent).filter((event) => overlaps(event, from, to));
+  },
+
+  async find(id) {
+    const raw = await findRaw(id);
+    return raw && fromPhoneEvent(raw);
+  },
+
+  /** Resolves to the new event's id. No alarm is set, since the app rings the reminder itself. */
+  async create(calendarId, event, replacedId = null) {
+    const replaced = replacedId && (await findRaw(replacedId));
+    return Calendar.createEventAsync(calendarId, {
+      ...(replaced && fieldsToCarry(replaced)),
+      title: event.title,
+      ...toPhoneSchedule(event),
+    });
+  },
+
+  /** Changes the title, and the times when a `schedule` is given. It cannot change a rule or a calendar. */
+  async update(id, { title, schedule }) {
+    const details = fieldsToResend(await Calendar.getEventAsync(id));
+    await Calendar.updateEventAsync(
+      id,
+      { ...details, title, ...(schedule && toPhoneSchedule(schedule)) },
+      WHOLE_SERIES,
+    );
+  },
+
+  async remove(id) {
+    if (await findRaw(id)) await Calendar.deleteEventAsync(id, WHOLE_SERIES);
+  },
+};

@@ -1,0 +1,104 @@
+import { defineQuery, write } from '../store/database';
+import { usePhoneCalendar } from '../store/phoneCalendar';
+import { readZone } from '../utils/clock';
+import { addDays, sundayOf, weekFrom } from '../utils/days';
+import { fromClockTimes, hasSameTimes, toClockTimes } from '../utils/rules/eventTimes';
+import { occurrencesBetween, ZONE_SLACK_DAYS } from '../utils/rules/recurrence';
+import { layOutDay } from '../utils/rules/weekLayout';
+import { connectionStatus, inCalendarTurn, syncCalendar } from './calendarSync';
+import { DeviceCalendar } from './device/deviceCalendar';
+import { attempt, ExplainedError, InvalidDraftError } from './failures';
+import { eventSchema } from './schemas/event';
+import { parseDraft } from './schemas/fields';
+
+export const readCalendarWeek = defineQuery(['events'], async (db, monday, { zone }) => {
+  const sunday = sundayOf(monday);
+  const events = await db.all(
+    `SELECT * FROM events WHERE recurrence = 'none' AND endDay >= ?1 AND startDay <= ?2
+     UNION ALL SELECT * FROM events WHERE recurrence <> 'none' AND startDay <= ?2`,
+    addDays(monday, -ZONE_SLACK_DAYS),
+    addDays(sunday, ZONE_SLACK_DAYS),
+  );
+  const occurrences = occurrencesBetween({
+    events,
+    phone: usePhoneCalendar.getState(),
+    from: monday,
+    to: sunday,
+    zone,
+  });
+  return { monday, days: weekFrom(monday).map((day) => layOutDay(day, occurrences, zone)) };
+});
+
+export const readEvent = defineQuery([], (db, id) => db.find('events', id));
+
+const onPhone = (call) =>
+  call.catch((error) => {
+    throw new ExplainedError('failures.phoneWrite', error);
+  });
+
+/** Runs a change in its turn. One that touches the phone needs a connection, and is followed by a fresh reading. */
+async function changeEvent(id, calendarId, change) {
+  const touchedPhone = await inCalendarTurn(async () => {
+    const before = id ? await readEvent(id) : null;
+    const touchesPhone = Boolean(calendarId ?? before?.deviceEventId);
+    if (touchesPhone && (await connectionStatus()) !== 'connected')
+      throw new ExplainedError('failures.phoneOff');
+    await change(before);
+    return touchesPhone;
+  });
+  if (touchedPhone) await syncCalendar();
+}
+
+// The phone is called last inside the transaction, so that its failure undoes the app's side.
+const updateInPlace = (before, event) =>
+  write(['events'], async (db) => {
+    await db.update('events', before.id, event);
+    const schedule = hasSameTimes(before, event) ? null : event;
+    await onPhone(DeviceCalendar.update(before.deviceEventId, { title: event.title, schedule }));
+  });
+
+// The old event on the phone goes last, so that no failure on the way can lose it.
+async function saveAnew(id, before, event) {
+  const { deviceCalendarId } = event;
+  const deviceEventId =
+    deviceCalendarId &&
+    (await onPhone(DeviceCalendar.create(deviceCalendarId, event, before?.deviceEventId)));
+  try {
+    await write(['events'], (db) => db.save('events', id, { ...event, deviceEventId, hasPhoneAlarm: false }));
+  } catch (error) {
+    if (deviceEventId) await onPhone(DeviceCalendar.remove(deviceEventId));
+    throw error;
+  }
+  if (before?.deviceEventId)
+    await attempt(DeviceCalendar.remove(before.deviceEventId), 'failures.phoneLeftover');
+}
+
+/** Times that were left as the form showed them keep their zone, even when edited from another. */
+function timesToStore(times, before) {
+  const shown = before && fromClockTimes(toClockTimes(before, times.timeZone), times.timeZone);
+  if (!shown || !hasSameTimes(shown, times)) return times;
+  return Object.fromEntries(Object.keys(times).map((key) => [key, before[key]]));
+}
+
+export async function saveEvent(draft, id) {
+  const { times, ...fields } = parseDraft(eventSchema(readZone()), draft);
+  await changeEvent(id, fields.deviceCalendarId, async (before) => {
+    const event = { ...fields, ...timesToStore(times, before) };
+    const isSameKind = ['deviceCalendarId', 'recurrence', 'allDay'].every(
+      (key) => before?.[key] === event[key],
+    );
+    const keepsSchedule = isSameKind && hasSameTimes(before, event);
+    if (event.deviceCalendarId && !keepsSchedule && !DeviceCalendar.canHold(event)) {
+      throw new InvalidDraftError({ deviceCalendarId: { key: 'phoneCannotHold' } });
+    }
+    await (before?.deviceEventId && isSameKind ? updateInPlace(before, event) : saveAnew(id, before, event));
+  });
+}
+
+export const deleteEvent = (id) =>
+  changeEvent(id, null, (event) =>
+    write(['events'], async (db) => {
+      await db.remove('events', id);
+      if (event?.deviceEventId) await onPhone(DeviceCalendar.remove(event.deviceEventId));
+    }),
+  );

@@ -1,0 +1,46 @@
+import { minutesOf } from '../days';
+import { clockAt } from '../zones';
+
+/** Short events are drawn this long, to stay readable and easy to tap. */
+const SHORTEST_DRAWN_MINUTES = 45;
+
+function partOn(day, occurrence, zone) {
+  const start = clockAt(occurrence.startsAt, zone);
+  const end = clockAt(occurrence.endsAt, zone);
+  const startTime = start.day === day ? start.time : '00:00';
+  const endTime = end.day === day ? end.time : '24:00';
+  const top = Math.min(minutesOf(startTime), minutesOf('24:00') - SHORTEST_DRAWN_MINUTES);
+  return {
+    occurrence,
+    startTime,
+    endTime,
+    top,
+    bottom: Math.max(minutesOf(endTime), top + SHORTEST_DRAWN_MINUTES),
+  };
+}
+
+/** Gives each part the first free lane. Parts that overlap, even through others, share the day's width. */
+function assignLanes(parts) {
+  const groups = [];
+  for (const part of parts.sort((a, b) => a.top - b.top || b.bottom - a.bottom)) {
+    if (!groups.at(-1)?.laneEnds.some((end) => end > part.top)) groups.push({ laneEnds: [], parts: [] });
+    const group = groups.at(-1);
+    const free = group.laneEnds.findIndex((end) => end <= part.top);
+    const lane = free === -1 ? group.laneEnds.length : free;
+    group.laneEnds[lane] = part.bottom;
+    group.parts.push({ ...part, lane });
+  }
+  return groups.flatMap(({ laneEnds, parts: members }) =>
+    members.map((part) => ({ ...part, lanes: laneEnds.length })),
+  );
+}
+
+/** One column of the week: its all-day events, and its part of each timed one, placed in minutes. */
+export function layOutDay(day, occurrences, zone) {
+  const touching = occurrences.filter(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+  return {
+    day,
+    allDay: touching.filter(({ allDay }) => allDay),
+    timed: assignLanes(touching.filter(({ allDay }) => !allDay).map((timed) => partOn(day, timed, zone))),
+  };
+}
