@@ -4,9 +4,10 @@ import { enableScreens } from 'react-native-screens';
 import TabBar, { TAB_ICONS } from '../../src/components/shell/TabBar';
 import useReminders from '../../src/hooks/useReminders';
 import { startCalendarSync } from '../../src/services/calendarSync';
+import { IS_BROWSER } from '../../src/services/system';
 
-// Already on for phones. On the web it hides the other tabs, which would otherwise still take the focus.
-enableScreens();
+// Hides the other tabs as on a phone; a browser would otherwise let them take the focus.
+if (IS_BROWSER) enableScreens();
 
 export default function TabsLayout() {
   // The tabs stay mounted under every other screen, and by now a tapped reminder has somewhere to go.

@@ -1,7 +1,7 @@
 // Decides when a pass runs. Everything that touches the phone's reminders takes its turn in one queue.
 import { onChange } from '../../store/changes';
 import { write } from '../../store/database';
-import { readMoment, useMoment } from '../../store/moment';
+import { readMoment, refreshMoment, useMoment } from '../../store/moment';
 import { currentLocale, usePreferences } from '../../store/preferences';
 import { readNow } from '../../utils/clock';
 import { createQueue } from '../../utils/queue';
@@ -65,14 +65,14 @@ export function startReminders({ onOpen }) {
   async function respond(action, reminder) {
     if (reminder.itemId) {
       if (action !== 'open') await attempt(enqueue(() => pressButton(action, reminder)));
+      // The tap can arrive before the app knows that it is back, and that the day has changed.
+      refreshMoment();
       onOpen(reminder);
     }
     await inTurn(() => Notifier.dismiss(reminder.id));
   }
 
-  describedIn = null;
   const stops = [
-    () => clearTimeout(timer),
     onChange(['foreground', 'profile', ...SOURCES.flatMap(({ topics }) => topics)], updateSoon),
     usePreferences.subscribe(updateSoon),
     useMoment.subscribe((moment, before) => {
@@ -82,7 +82,11 @@ export function startReminders({ onOpen }) {
   ];
   inTurn(() => Notifier.rearm());
   updateSoon();
-  return () => stops.forEach((stop) => stop());
+  return () => {
+    stops.forEach((stop) => stop());
+    clearTimeout(timer);
+    describedIn = null;
+  };
 }
 
 export async function allowReminders() {

@@ -1,0 +1,1 @@
+// Class names do nothing under Jest; the browser tests cover the look.

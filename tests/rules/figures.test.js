@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import { readNumber } from '../../src/utils/numbers';
+import { kcalBurnedBy } from '../../src/utils/rules/calories';
+import { sumIngredients } from '../../src/utils/rules/shopping';
+import { dayPercent } from '../../src/utils/rules/tasks';
+import { goalPercent } from '../../src/utils/rules/weight';
+import { levelOf } from '../../src/utils/rules/xp';
+
+const anyKg = fc.integer({ min: 300, max: 3000 }).map((tenths) => tenths / 10);
+
+test('only an untouched day is 0%, and only a finished one 100%', () => {
+  fc.assert(
+    fc.property(fc.nat(1000), fc.nat(1000), (doneCount, open) => {
+      const percent = dayPercent({ doneCount, total: doneCount + open });
+      expect([percent === 0, percent === 100]).toEqual([doneCount === 0, doneCount > 0 && open === 0]);
+    }),
+    {
+      examples: [
+        [199, 1],
+        [1, 999],
+        [0, 0],
+      ],
+    },
+  );
+});
+
+test('a level and its bar add up to the total XP', () => {
+  fc.assert(
+    fc.property(fc.nat(100_000), (xp) => {
+      const { level, percent, xpToNext } = levelOf(xp);
+      expect([(level - 1) * 100 + percent, percent + xpToNext]).toEqual([xp, 100]);
+    }),
+  );
+});
+
+test('goal progress stays within 0 and 100, and is 100 only at or past the target', () => {
+  fc.assert(
+    fc.property(anyKg, anyKg, anyKg, (start, target, latest) => {
+      const percent = goalPercent({ startWeightKg: start, targetWeightKg: target }, latest);
+      const isReached =
+        latest === target || (target < start && latest < target) || (target > start && latest > target);
+      expect(percent >= 0 && percent <= 100).toBe(true);
+      expect(percent === 100).toBe(isReached);
+    }),
+    {
+      examples: [
+        [80, 80, 80],
+        [80, 80, 81],
+        [200, 80, 80.1],
+      ],
+    },
+  );
+});
+
+test.each([
+  ['low', 120],
+  ['medium', 210],
+  ['high', 300],
+])('30 minutes at %s intensity burn %d kcal', (intensity, kcal) => {
+  expect(kcalBurnedBy({ durationMin: 30, intensity })).toBe(kcal);
+});
+
+describe('shopping lines', () => {
+  const linesOf = (...uses) =>
+    sumIngredients(
+      uses.map(([name, quantity, unit = 'pcs']) => ({ name, quantity, unit, people: 1, baseServings: 1 })),
+    ).map(({ name, quantity, unit }) => `${name} ${quantity} ${unit}`);
+
+  test('300 g for 4, planned for 6, is 450 g', () => {
+    expect(
+      sumIngredients([{ name: 'rice', unit: 'g', quantity: 300, baseServings: 4, people: 6 }]),
+    ).toMatchObject([{ quantity: 450 }]);
+  });
+
+  test('match across case, spaces and the two ways to write an accent', () => {
+    expect(linesOf(['Eggs', 3], ['eggs ', 2], ['Échalote', 1], ['e\u0301chalote', 1])).toEqual([
+      'Eggs 5 pcs',
+      'Échalote 2 pcs',
+    ]);
+  });
+
+  test('keep different accents and units apart', () => {
+    expect(linesOf(['pâte', 1], ['pâté', 1], ['rice', 1, 'kg'], ['rice', 1, 'g'])).toHaveLength(4);
+  });
+});
+
+describe('typed numbers', () => {
+  test('read the same with a comma or a dot, and with stray spaces', () => {
+    fc.assert(
+      fc.property(
+        fc.nat(999_999),
+        fc.constantFrom(',', '.'),
+        fc.constantFrom(',', '.'),
+        (cents, typedMark, decimalMark) => {
+          const typed = ` ${String(cents / 100).replace('.', typedMark)}\u00a0`;
+          expect(readNumber(typed, { decimalMark })).toEqual({ value: cents / 100 });
+        },
+      ),
+    );
+  });
+
+  test.each([
+    ['2 000', true, { value: 2000 }],
+    ['2,000', true, { value: 2000 }],
+    ['1\u202f250,5', false, { value: 1250.5 }],
+    ['1.250', false, { value: 1.25 }],
+    ['0,125', false, { value: 0.125 }],
+    ['1,250', false, { problem: 'unclearNumber' }],
+    ['2,5', true, { problem: 'notWhole' }],
+    ['8 4', false, { problem: 'notNumber' }],
+    ['84,5,1', false, { problem: 'notNumber' }],
+    ['1e3', false, { problem: 'notNumber' }],
+  ])('"%s" (whole: %s) in English is %j', (typed, whole, result) => {
+    expect(readNumber(typed, { whole, decimalMark: '.' })).toEqual(result);
+  });
+});

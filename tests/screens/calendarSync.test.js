@@ -1,0 +1,227 @@
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+import { agenda } from '../fakes/expoCalendar';
+import { tray } from '../fakes/expoNotifications';
+import { phone } from '../fakes/phone';
+import { disk } from '../fakes/sqlite';
+import { choose, launch, namesOf, openTab, pick, press, query, resume, screen, type } from '../support/app';
+import { eventNames } from '../support/calendar';
+import { logged } from '../support/logged';
+import { openDatabase } from '../support/records';
+
+const AT_TWO = { startDate: '2027-01-06T13:00:00.000Z', endDate: '2027-01-06T14:00:00.000Z' };
+const BANNER = 'Phone calendar not connected';
+
+async function launchSynced(url = '/calendar') {
+  await openDatabase();
+  disk.exec('UPDATE profile SET calendarSync = 1');
+  await launch({ url });
+}
+
+/** Adds "Choir" for today from 11:00 to 12:00, choosing each of `choices`. */
+async function addChoir(...choices) {
+  await press('Add event');
+  type('Title', 'Choir');
+  for (const choice of choices) await choose(choice);
+  await press('Save');
+}
+
+async function changeOnPhone(fields) {
+  Object.assign(agenda.all()[0], fields);
+  await resume();
+}
+
+describe('reading', () => {
+  test('acceptance 9: an event made on the phone at 14:00 shows at 14:00 with the badge, read-only', async () => {
+    await launchSynced('/');
+    agenda.add({ title: 'Dentist', ...AT_TWO });
+    await openTab('Calendar');
+    expect(eventNames()).toEqual(['Dentist, Wednesday, 14:00–15:00, phone calendar']);
+    await press('Dentist');
+    expect(screen.getByText('Today at 14:00 – today at 15:00')).toBeVisible();
+    expect(query('button', 'Save')).toBeNull();
+  });
+
+  test('acceptance 10: with access denied the banner shows, and app-only events work', async () => {
+    agenda.permission.state = 'denied';
+    await launchSynced();
+    expect(screen.getByText(BANNER)).toBeVisible();
+    await press('Open Settings');
+    expect(openSettings).toHaveBeenCalled();
+    await addChoir();
+    expect(eventNames()).toEqual(['Choir, Wednesday, 11:00–12:00']);
+  });
+
+  test('the switch asks for access, and turning it off hides the phone’s events', async () => {
+    agenda.permission.state = 'unasked';
+    agenda.add({ ...AT_TWO });
+    await launch({ url: '/calendar' });
+    expect(screen.getByText('Sync is switched off.')).toBeVisible();
+    for (const expected of [['(No title), Wednesday, 14:00–15:00, phone calendar'], []]) {
+      await press('Settings');
+      await press('Sync with the phone’s calendar', 'switch');
+      await press('Back');
+      expect(eventNames()).toEqual(expected);
+    }
+    expect(agenda.permission.promptCount).toBe(1);
+  });
+
+  test.each(['Europe/Paris', 'America/Los_Angeles', 'Pacific/Auckland'])(
+    'an all-day event stays on July 14 in %s',
+    async (zone) => {
+      phone.zone = zone;
+      jest.setSystemTime(new Date('2027-07-14T10:00Z'));
+      agenda.addAllDay('Bastille Day', '2027-07-14');
+      await launchSynced();
+      expect(eventNames()).toEqual(['Bastille Day, Wednesday, all day, phone calendar']);
+    },
+  );
+
+  test('shows a series per occurrence, an event that began before the window, and where the window ends', async () => {
+    agenda.add({ title: 'Daily', ...AT_TWO, recurrenceRule: { frequency: 'daily', occurrence: 2 } });
+    agenda.add({ title: 'Trip', startDate: '2026-11-20T08:00:00.000Z', endDate: '2027-01-04T08:00:00.000Z' });
+    await launchSynced();
+    expect(eventNames().map((name) => name.replace(', phone calendar', ''))).toEqual([
+      'Trip, Monday, 00:00–09:00',
+      'Daily, Wednesday, 14:00–15:00',
+      'Daily, Thursday, 14:00–15:00',
+    ]);
+    await press('Previous week');
+    expect(screen.queryByText(/not loaded/)).toBeNull();
+    await press('Previous week');
+    expect(screen.getByText(/not loaded for this week/)).toBeVisible();
+  });
+});
+
+describe('an event that the app wrote to the phone', () => {
+  beforeEach(() => launchSynced());
+
+  test('goes only to a writable calendar, shows once and reminds once', async () => {
+    await press('Add event');
+    expect(namesOf('radio').slice(-3)).toEqual(['App only', 'Home', 'Work']);
+    await press('Back');
+    await addChoir('Work', '10 min before');
+    expect(agenda.all()).toMatchObject([
+      { calendarId: 'work', startDate: '2027-01-06T10:00:00.000Z', alarms: [] },
+    ]);
+    expect(eventNames()).toEqual(['Choir, Wednesday, 11:00–12:00, phone calendar']);
+    expect(tray.pending()).toHaveLength(1);
+
+    await changeOnPhone({ alarms: [{ relativeOffset: -10 }] });
+    expect(tray.pending()).toEqual([]);
+  });
+
+  test('is edited, then given a new rule, without losing what was added on the phone', async () => {
+    const added = { notes: 'Bring the score', location: 'Church', alarms: [{ relativeOffset: -60 }] };
+    await addChoir('Home', 'Weekly');
+    await changeOnPhone(added);
+
+    await press('Choir');
+    type('Title', 'Rehearsal');
+    await pick('Start time', '15:00');
+    await press('Save');
+    expect(agenda.all()).toMatchObject([
+      { ...added, title: 'Rehearsal', startDate: '2027-01-06T14:00:00.000Z' },
+    ]);
+
+    await press('Rehearsal');
+    await choose('None');
+    await press('Save');
+    expect(agenda.all()).toMatchObject([added]);
+    expect(agenda.all()[0].recurrenceRule).toBeUndefined();
+  });
+
+  test('follows a move, a skipped occurrence and a deletion made on the phone', async () => {
+    await addChoir('Home', 'Weekly', 'At time');
+    await changeOnPhone({ title: 'Moved', ...AT_TWO, skipped: ['2027-01-13T13:00:00.000Z'] });
+    expect(tray.pending().slice(0, 2)).toMatchObject([
+      { title: 'Moved', at: '2027-01-06T13:00:00.000Z' },
+      { title: 'Moved', at: '2027-01-20T13:00:00.000Z' },
+    ]);
+    await pick('Choose week', '2027-06-09');
+    expect(eventNames()).toEqual(['Moved, Wednesday, 14:00–15:00, phone calendar']);
+
+    agenda.events.clear();
+    await resume();
+    expect([disk.contents().events, eventNames(), tray.pending()]).toEqual([[], [], []]);
+  });
+
+  test('keeps a repeat rule that the app cannot express', async () => {
+    await addChoir('Home', 'Weekly');
+    await changeOnPhone({ alsoAfterDays: 2 });
+    await press('Choir, Friday');
+    expect(query('button', 'Start time')).toBeNull();
+    type('Title', 'Rehearsal');
+    await press('Save');
+    expect(eventNames().map((name) => name.split(', 11')[0])).toEqual([
+      'Rehearsal, Wednesday',
+      'Rehearsal, Friday',
+    ]);
+  });
+
+  test.each(['list', 'events', 'get'])('is not removed when the phone fails to %s', async (call) => {
+    await addChoir('Home');
+    agenda.failing = [call];
+    await resume();
+    expect(screen.getByText(BANNER)).toBeVisible();
+    expect(eventNames()).toHaveLength(1);
+    expect(logged.take()).toMatch(`${call} failed`);
+  });
+
+  test('is not saved when the phone refuses, and the draft stays', async () => {
+    agenda.failing = ['create'];
+    await addChoir('Home');
+    expect(screen.getByText(/calendar refused the change/)).toBeVisible();
+    expect(disk.contents().events).toEqual([]);
+    expect(logged.take()).toMatch('failures.phoneWrite');
+
+    agenda.failing = ['update'];
+    await press('Save');
+    await press('Choir');
+    type('Title', 'Renamed');
+    await press('Save');
+    expect(disk.contents().events).toMatchObject([{ title: 'Choir' }]);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Renamed');
+    expect(logged.take()).toMatch('failures.phoneWrite');
+  });
+
+  test('leaves nothing on the phone when the app cannot store it', async () => {
+    disk.failWhen((sql) => sql.startsWith('INSERT INTO events'));
+    await addChoir('Home');
+    expect(agenda.all()).toEqual([]);
+    expect(logged.take()).toMatch('disk is full');
+  });
+
+  test('is deleted on both sides, as a whole series', async () => {
+    await addChoir('Home', 'Weekly');
+    await press('Choir');
+    await press('Delete Choir');
+    await press('Delete');
+    expect([agenda.all(), disk.contents().events, eventNames()]).toEqual([[], [], []]);
+  });
+
+  test('stays on the phone when all the app’s data is deleted', async () => {
+    await addChoir('Home');
+    await press('Settings');
+    await press('Delete all data');
+    expect(screen.getByText(/phone’s calendar is left as it is/)).toBeVisible();
+    await press('Delete');
+    await press('Delete');
+    expect(agenda.all()).toHaveLength(1);
+  });
+
+  test('may be an all-day series on iOS only', async () => {
+    await press('Add event');
+    type('Title', 'Bins');
+    await press('All day', 'switch');
+    await choose('Weekly');
+    await choose('Home');
+    await press('Save');
+    const outcome = Platform.select({
+      android: () => expect(screen.getByRole('alert')).toHaveTextContent(/Choose “App only”/),
+      ios: () => expect(eventNames()).toEqual(['Bins, Wednesday, all day, phone calendar']),
+    });
+    outcome();
+    expect(agenda.all()).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+});

@@ -1,0 +1,197 @@
+import { disk } from '../fakes/sqlite';
+import {
+  choose,
+  get,
+  launch,
+  namesOf,
+  press,
+  openTab,
+  query,
+  screen,
+  settle,
+  tick,
+  type,
+} from '../support/app';
+import { MONDAY, openDatabase, storeGoal, storeMeal, storeRecipe } from '../support/records';
+
+async function launchWithPasta() {
+  await openDatabase();
+  const id = await storeRecipe('Pasta', { ingredients: [['pasta', 200, 'g']] });
+  await launch({ url: '/menu' });
+  return id;
+}
+
+async function plan(cell, people, recipe = 'Pasta') {
+  await press(cell);
+  await choose(recipe);
+  type('People', people);
+  await press('Save');
+}
+
+async function shoppingLines(tab = 'From menu') {
+  await press('Shopping list');
+  await openTab(tab);
+  const lines = namesOf('checkbox');
+  await press('Back');
+  return lines;
+}
+
+test('acceptance 4: 200 g for 2, planned for 4, is 400 g', async () => {
+  await launch({ url: '/menu' });
+  await press('Monday lunch');
+  await press('Create a recipe');
+  type('Name', 'Pasta');
+  type('Base servings', '2');
+  type('kcal per serving', '600');
+  await press('Add ingredient');
+  type('Ingredient', 'pasta');
+  type('Quantity', '200');
+  await press('Add ingredient');
+  await press('Save');
+
+  await plan('Monday lunch', '4');
+  expect(get('button', 'Monday lunch, Pasta, 4 people')).toBeVisible();
+  expect(await shoppingLines()).toEqual(['pasta, 400 g']);
+});
+
+test('acceptance 5: two dinners for 2 make one line of 400 g', async () => {
+  await launchWithPasta();
+  await plan('Monday dinner', '2');
+  await plan('Sunday dinner', '2');
+  expect(await shoppingLines()).toEqual(['pasta, 400 g']);
+  await press('Next week');
+  expect(await shoppingLines()).toEqual([]);
+});
+
+test('acceptance 6: an extra survives a change to the menu, and a change of week', async () => {
+  await launchWithPasta();
+  await plan('Monday dinner', '2');
+  await press('Shopping list');
+  await openTab('Extras');
+  type('Item', 'Batteries');
+  await press('Add item');
+  await press('Back');
+
+  await plan('Monday dinner', '5');
+  expect(await shoppingLines()).toEqual(['pasta, 500 g']);
+  await press('Next week');
+  expect(await shoppingLines('Extras')).toEqual(['Batteries']);
+});
+
+test('a tick survives, and a cleared line stays away until more is needed', async () => {
+  await launchWithPasta();
+  await plan('Monday lunch', '2');
+  await press('Shopping list');
+  await tick('pasta');
+  await press('Back');
+  await plan('Monday lunch', '4');
+  await press('Shopping list');
+  expect(get('checkbox', 'pasta, 400 g')).toBeChecked();
+  await press('Clear ticked');
+  await press('Back');
+
+  await plan('Monday lunch', '3');
+  expect(await shoppingLines()).toEqual([]);
+  await plan('Tuesday lunch', '2');
+  expect(await shoppingLines()).toEqual(['pasta, 500 g']);
+});
+
+test('"Clear ticked" clears only the tab in view', async () => {
+  await launchWithPasta();
+  await plan('Monday lunch', '2');
+  await press('Shopping list');
+  await tick('pasta');
+  await openTab('Extras');
+  for (const item of ['Soap', 'Tape']) {
+    type('Item', item);
+    type('Quantity', '1,5');
+    await press('Add item');
+  }
+  await tick('Soap');
+  await press('Clear ticked');
+  expect(namesOf('checkbox')).toEqual(['Tape, 1.5']);
+  await press('Delete Tape');
+  await openTab('From menu');
+  expect(get('checkbox', 'pasta')).toBeChecked();
+});
+
+test('0.1 l and 0.2 l make 0.3 l, written for each language', async () => {
+  await openDatabase();
+  await storeMeal(MONDAY, 'lunch', await storeRecipe('A', { ingredients: [['Milk', '0,1', 'l']] }));
+  await storeMeal(MONDAY, 'dinner', await storeRecipe('B', { ingredients: [['milk', '0.2', 'l']] }));
+  await launch({ url: '/menu' });
+  expect(await shoppingLines()).toEqual(['Milk, 0.3 l']);
+  await press('Settings');
+  await choose('Français');
+  await press('Retour');
+  await press('Liste de courses');
+  expect(namesOf('checkbox')).toEqual(['Milk, 0,3 l']);
+});
+
+test('people default to the profile and stay within 1 to 20, and Clear asks first', async () => {
+  await openDatabase();
+  await storeGoal('maintain', '', '', { defaultPeople: '3' });
+  await launchWithPasta();
+  await press('Monday lunch');
+  expect(screen.getByLabelText('People')).toHaveDisplayValue('3');
+  type('People', '21');
+  await press('Save');
+  expect(screen.getByText('Choose one from the list.')).toBeVisible();
+  expect(screen.getByText('Enter a number from 1 to 20.')).toBeVisible();
+  await press('Close');
+
+  await plan('Monday lunch', '2');
+  await press('Monday lunch');
+  await press('Clear');
+  await press('Cancel');
+  expect(disk.contents().mealPlans).toHaveLength(1);
+  await press('Clear');
+  await press('Clear');
+  expect(namesOf('button', 'Monday lunch')).toEqual(['Monday lunch']);
+});
+
+test('only a meal of today can be marked eaten in its sheet', async () => {
+  await launchWithPasta();
+  await press('Thursday lunch');
+  expect(query('switch', 'Eaten')).toBeNull();
+  await press('Close');
+  await press('Wednesday lunch');
+  await choose('Pasta');
+  await press('Eaten', 'switch');
+  await press('Save');
+  expect(get('button', 'Wednesday lunch, Pasta, 1 person · eaten')).toBeVisible();
+});
+
+test('editing a recipe updates the list, and deleting it warns and clears its meals', async () => {
+  await launchWithPasta();
+  await plan('Monday lunch', '2');
+  await plan('Tuesday lunch', '2');
+  await press('Recipes');
+  await press('Pasta');
+  type('Quantity', '0,125');
+  await choose('kg');
+  await press('Save');
+  await press('Back');
+  expect(await shoppingLines()).toEqual(['pasta, 0.25 kg']);
+
+  await press('Recipes');
+  await press('Delete Pasta');
+  expect(screen.getByText(/clears 2 planned meals.*leave the dashboard/)).toBeVisible();
+  await press('Delete');
+  await press('Back');
+  expect(namesOf('button', /lunch,/)).toEqual([]);
+  expect(await shoppingLines()).toEqual([]);
+});
+
+test.each([
+  ['CREME  bru', ['Crème brûlée']],
+  ['oeuf', ['Œufs cocotte']],
+  ['%', []],
+])('searching recipes for "%s" ignores case and accents', async (search, names) => {
+  await openDatabase();
+  for (const name of ['Crème brûlée', 'Œufs cocotte']) await storeRecipe(name);
+  await launch({ url: '/recipe' });
+  type('Search', search);
+  await settle();
+  expect(namesOf('button', /per serving/).map((name) => name.split(',')[0])).toEqual(names);
+});

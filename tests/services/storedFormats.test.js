@@ -1,0 +1,146 @@
+import { readDream } from '../../src/services/dreams';
+import { readEvent } from '../../src/services/events';
+import { readMenu } from '../../src/services/meals';
+import { readProfile } from '../../src/services/profile';
+import { readQuest } from '../../src/services/quests';
+import { readRecipe, readRecipes } from '../../src/services/recipes';
+import { runPass } from '../../src/services/reminders/pass';
+import { readSportWeek } from '../../src/services/sessions';
+import { readShopping } from '../../src/services/shopping';
+import { readDay, readTask } from '../../src/services/tasks';
+import { readWeights } from '../../src/services/weights';
+import { readWorkout } from '../../src/services/workouts';
+import { control, Notifier } from '../fakes/memoryNotifier';
+import { disk } from '../fakes/sqlite';
+import { loadVersion1 } from '../support/fullDatabase';
+import { MONDAY, openDatabase, TODAY } from '../support/records';
+
+jest.mock('../../src/services/device/notifier', () => require('../fakes/memoryNotifier'));
+
+const schema = () => disk.rows('SELECT name, sql FROM sqlite_schema ORDER BY name');
+
+describe('a version 1 database', () => {
+  beforeEach(async () => {
+    control.reset();
+    loadVersion1();
+    await openDatabase();
+  });
+
+  test('has every table filled, and ends with the same schema as a new one', async () => {
+    expect(Object.entries(disk.contents()).filter(([, rows]) => rows.length === 0)).toEqual([]);
+    const migrated = schema();
+    await disk.reset();
+    await openDatabase();
+    expect(schema()).toEqual(migrated);
+  });
+
+  test('gives back its profile', async () => {
+    expect(await readProfile()).toMatchObject({
+      appearance: 'dark',
+      goalType: 'lose',
+      dailyKcalTarget: 1900,
+      startWeightKg: 90,
+      targetWeightKg: 80.5,
+      heightCm: 178,
+      defaultPeople: 3,
+      morningTime: '06:30',
+      eveningTime: '19:15',
+      notifTasks: true,
+      calendarSync: false,
+      totalXp: 115,
+    });
+  });
+
+  test('gives back its tasks and their reminders', async () => {
+    expect(await readDay(TODAY, TODAY)).toMatchObject({
+      tasks: [
+        { title: 'Call the dentist', time: '17:30', reminderMin: 30, done: false },
+        { title: 'L\'été "chaud" 🎉', time: null, done: true },
+      ],
+      leftoverCount: 1,
+    });
+    expect((await readTask('task-done')).doneAt).toBe(Date.parse('2027-01-06T07:00Z'));
+    await runPass();
+    const nearest = (await Notifier.pending())
+      .slice(0, 4)
+      .map(({ title, fireAt }) => [title, new Date(fireAt).toISOString()]);
+    expect(nearest).toEqual([
+      ['Post the parcel', '2027-01-06T09:05:00.000Z'],
+      ['Call the dentist', '2027-01-06T16:00:00.000Z'],
+      ['Core', '2027-01-08T18:15:00.000Z'],
+      ['Choir', '2027-01-12T16:50:00.000Z'],
+    ]);
+  });
+
+  test('gives back its quests, dreams and events', async () => {
+    expect(await readQuest('quest-active')).toMatchObject({
+      title: 'Run 10 km',
+      description: 'Without stopping',
+      difficulty: 'hard',
+      status: 'active',
+      xp: 50,
+    });
+    expect(await readQuest('quest-done')).toMatchObject({
+      status: 'completed',
+      xp: 25,
+      completedAt: Date.parse('2027-01-02T10:00Z'),
+    });
+    expect(await readDream('dream')).toMatchObject({
+      title: 'See an aurora',
+      horizon: 'lifetime',
+      note: 'Tromsø, in winter',
+      achieved: true,
+      links: [{ label: 'Guide', url: 'https://example.org/aurora' }],
+    });
+    expect(await readEvent('event-weekly')).toMatchObject({
+      startsAt: Date.parse('2026-09-01T16:00Z'),
+      endsAt: Date.parse('2026-09-01T17:30Z'),
+      timeZone: 'Europe/Paris',
+      recurrence: 'weekly',
+    });
+    expect(await readEvent('event-on-phone')).toMatchObject({
+      title: 'Trip',
+      allDay: true,
+      startDay: '2027-01-09',
+      endDay: '2027-01-10',
+      deviceCalendarId: 'home',
+      deviceEventId: '42',
+    });
+  });
+
+  test('gives back its recipes, menu and shopping list', async () => {
+    expect(await readRecipe('recipe')).toMatchObject({
+      baseServings: 4,
+      kcalPerServing: 450,
+      ingredients: [
+        { name: 'Crème', quantity: 0.5, unit: 'l' },
+        { name: 'Sucre', quantity: 100, unit: 'g' },
+      ],
+    });
+    expect((await readRecipes('brulee', 10)).rows).toMatchObject([{ name: 'Crème brûlée' }]);
+    expect((await readMenu(MONDAY)).meals).toMatchObject([
+      { date: TODAY, slot: 'dinner', people: 6, eaten: true },
+    ]);
+    expect((await readShopping('menu', MONDAY)).items).toMatchObject([
+      { name: 'Crème', quantity: 0.75, checked: true },
+    ]);
+    expect((await readShopping('extra', MONDAY)).items).toMatchObject([{ name: 'Batteries', quantity: 4 }]);
+  });
+
+  test('gives back its workouts, sessions and weights', async () => {
+    expect(await readWorkout('workout')).toMatchObject({
+      name: 'Core',
+      durationMin: 30,
+      intensity: 'high',
+      exercises: [
+        { name: 'Squat', sets: 3, reps: 12, seconds: null },
+        { name: 'Plank', sets: 2, reps: null, seconds: 45 },
+      ],
+    });
+    expect((await readSportWeek(MONDAY)).sessions).toMatchObject([
+      { date: TODAY, slot: 'morning', done: true, kcalBurned: 280 },
+      { date: '2027-01-08', slot: 'evening', done: false },
+    ]);
+    expect((await readWeights(10)).rows).toMatchObject([{ date: '2027-01-05', kg: 84.5 }]);
+  });
+});

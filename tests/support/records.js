@@ -1,0 +1,76 @@
+// Stores records through the app's own services, for tests whose subject lies further on.
+import { saveDream } from '../../src/services/dreams';
+import { saveEvent } from '../../src/services/events';
+import { planMeal } from '../../src/services/meals';
+import { saveProfile } from '../../src/services/profile';
+import { saveQuest } from '../../src/services/quests';
+import { saveRecipe } from '../../src/services/recipes';
+import { planSession } from '../../src/services/sessions';
+import { saveTask } from '../../src/services/tasks';
+import { saveWorkout } from '../../src/services/workouts';
+
+export { openDatabase } from '../../src/store/database';
+
+export const TODAY = '2027-01-06';
+export const MONDAY = '2027-01-04';
+
+export const storeTask = async (title, fields, id) =>
+  (await saveTask({ title, date: TODAY, time: '', reminderMin: null, ...fields }, id)).id;
+
+export const storeQuest = (title, difficulty, id) => saveQuest({ title, difficulty, description: '' }, id);
+
+export const storeDream = (title, fields, id) =>
+  saveDream({ title, horizon: 'short', note: '', links: [], ...fields }, id);
+
+export const storeEvent = (title, fields, id) =>
+  saveEvent(
+    {
+      title,
+      allDay: false,
+      startDate: TODAY,
+      startTime: '14:00',
+      endDate: fields?.startDate ?? TODAY,
+      endTime: '15:00',
+      recurrence: 'none',
+      reminderMin: null,
+      deviceCalendarId: null,
+      ...fields,
+    },
+    id,
+  );
+
+/** Each ingredient is [name, quantity, unit]. */
+export const storeRecipe = (name, { base = 2, kcal = 600, ingredients = [] } = {}, id) =>
+  saveRecipe(
+    {
+      name,
+      baseServings: String(base),
+      kcalPerServing: String(kcal),
+      ingredients: ingredients.map(([what, quantity, unit]) => ({
+        name: what,
+        quantity: String(quantity),
+        unit,
+      })),
+    },
+    id,
+  );
+
+export const storeMeal = (date, slot, recipeId, people = 2) =>
+  planMeal({ date, slot }, { recipeId, people: String(people), eaten: false });
+
+export const storeWorkout = (name, fields, id) =>
+  saveWorkout({ name, durationMin: '30', intensity: 'high', exercises: [], ...fields }, id);
+
+export const storeSession = (date, slot, workoutId) => planSession({ date, slot }, { workoutId });
+
+export const storeGoal = (goalType, startWeightKg, targetWeightKg, fields) =>
+  saveProfile({
+    goalType,
+    startWeightKg,
+    targetWeightKg,
+    dailyKcalTarget: '2000',
+    defaultPeople: '1',
+    morningTime: '07:00',
+    eveningTime: '18:00',
+    ...fields,
+  });
