@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, addMonths } from '../../src/utils/days';
 import { fromClockTimes, timesProblem } from '../../src/utils/rules/eventTimes';
 import { occurrencesBetween, repeatDays } from '../../src/utils/rules/recurrence';

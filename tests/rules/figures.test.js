@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readNumber } from '../../src/utils/numbers';
 import { kcalBurnedBy } from '../../src/utils/rules/calories';
 import { sumIngredients } from '../../src/utils/rules/shopping';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, dayGap, isDay, mondayOf, sundayOf } from '../../src/utils/days';
 import { clockAt, instantAt } from '../../src/utils/zones';
 import { anyDay, anyTime, anyZone } from '../support/arbitraries';

@@ -1,5 +1,5 @@
 // The engine over the in-memory Notifier.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { startReminders } from '../../src/services/reminders/engine';
 import { deleteTask, toggleTask } from '../../src/services/tasks';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { clearMeal } from '../../src/services/meals';
 import { deleteRecipe } from '../../src/services/recipes';
 import { addExtra, readShopping, toggleItem } from '../../src/services/shopping';

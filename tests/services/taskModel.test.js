@@ -1,5 +1,5 @@
 // Random runs of what a person can do, against lists of tasks by day.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   deleteTask,
   moveLeftoversToToday,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, asUtcDate, fromUtcDate } from '../../src/utils/days';
 
 export const anyDay = (first = '2020-01-01', span = 5000) => fc.nat(span).map((days) => addDays(first, days));

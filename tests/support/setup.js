@@ -1,7 +1,7 @@
 // Every test starts on a fresh phone: in Paris, on Wednesday 2027-01-06 at 10:00, with an empty disk.
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { agenda } from '../fakes/expoCalendar';
 import { tray } from '../fakes/expoNotifications';
 import { phone } from '../fakes/phone';

@@ -1,12 +1,12 @@
 import { ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
 import { openSheet } from '../../store/overlays';
 import { weekFrom } from '../../utils/days';
 import confirmClear from './confirmClear';
 import DayBadge from './DayBadge';
-import { guarded } from './gestureGuard';
+import { longPress } from './gestures';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -26,7 +26,7 @@ function EmptyCell({ cell, onOpen }) {
 function PlannedCell({ cell, detail, accessory, onOpen, onClear }) {
   return (
     <View className="flex-1 rounded-field border border-line bg-surface">
-      <GestureDetector gesture={guarded(Gesture.LongPress(), onClear)} touchAction="pan-y">
+      <GestureDetector gesture={longPress().onStart(onClear)} touchAction="pan-y">
         <View collapsable={false} className="grow">
           <Touchable
             label={`${cell.name}, ${cell.plan.name}, ${detail}`}

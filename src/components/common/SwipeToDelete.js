@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Animated, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { animate, useAnimatedValue } from '../../hooks/useAnimation';
+import { sidewaysPan } from './gestures';
 import Icon from './Icon';
-import { sidewaysPan } from './sidewaysPan';
 
 const DELETE_DISTANCE = 90;
 const OFF_SCREEN = 500;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { sidewaysPan } from './sidewaysPan';
+import { sidewaysPan } from './gestures';
 
 const STEP_DISTANCE = 40;
 

@@ -1,0 +1,106 @@
+import { expect, test } from './support/app';
+import { manyTasks } from './support/manyTasks';
+
+const TODAY = '2027-01-06';
+
+test('a swipe deletes, quick ones are undone together, and a short one does nothing', async ({
+  app,
+  page,
+}) => {
+  await app.openFull('/', manyTasks(4, TODAY));
+  await app.swipe(app.get('checkbox', 'Task 4'), -50);
+  for (const title of ['Task 1', 'Task 2']) {
+    await app.swipe(app.get('checkbox', title), -150);
+    await expect(app.get('checkbox', title)).toBeHidden();
+  }
+  await app.press('Undo');
+  await expect(page.getByRole('checkbox')).toHaveText(['Task 1', 'Task 2', 'Task 3', 'Task 4']);
+  await expect(app.ring).toHaveAttribute('aria-valuenow', '0');
+});
+
+test('a drag with the mouse deletes or slides back, and never ticks', async ({ app, page }) => {
+  await app.openFull('/', manyTasks(2, TODAY));
+  for (const [title, distance] of [
+    ['Task 2', 50],
+    ['Task 1', 150],
+  ]) {
+    const { x, y } = await app.centreOf(app.get('checkbox', title));
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x - distance, y, { steps: 10 });
+    await page.mouse.up();
+  }
+  await app.press('Undo');
+  await expect(page.getByText('0 of 2 done')).toBeVisible();
+});
+
+test('scrolling moves the header with the list, and neither deletes nor ticks', async ({ app, page }) => {
+  await app.openFull('/', manyTasks(500, TODAY));
+  await app.swipe(app.get('checkbox', 'Task 5'), -120, -400);
+  await expect(app.ring).not.toBeInViewport();
+  await expect(page.getByText('0 of 500 done')).toBeAttached();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
+});
+
+test('a long press opens the options without ticking', async ({ app, page }) => {
+  await app.addTask('Call');
+  await app.longPress(app.get('checkbox', 'Call'));
+  await expect(app.get('button', 'Move to tomorrow')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(app.get('checkbox', 'Call')).not.toBeChecked();
+});
+
+test('swipes change the week on the strip and on the calendar', async ({ app }) => {
+  await app.swipe(app.get('button', 'Thursday 7 January'), -120);
+  await expect(app.get('button', 'Choose date, Wednesday, 13 January 2027')).toBeVisible();
+
+  await app.press('Calendar', 'tab');
+  await app.swipe(app.get('group', 'Hours of the week'), 120);
+  await expect(app.get('button', 'Choose week, 28 Dec – 3 Jan')).toBeVisible();
+});
+
+for (const [path, cell] of [
+  ['/menu', 'Wednesday dinner'],
+  ['/sport', 'Wednesday morning'],
+]) {
+  test(`a long press on ${cell} asks to clear it`, async ({ app, page }) => {
+    await app.openFull(path);
+    await app.longPress(app.get('button', cell));
+    await page.getByRole('dialog').getByRole('button', { name: 'Clear' }).click();
+    await expect(app.get('button', cell)).toHaveAccessibleName(cell);
+  });
+}
+
+test('five tasks fit on the screen, and the space bar ticks one', async ({ app, page }) => {
+  await app.openFull(
+    '/',
+    `${manyTasks(6, TODAY)} UPDATE tasks SET time = '18:00', reminderMin = 30; UPDATE tasks SET date = '2027-01-05' WHERE position = 6;`,
+  );
+  await expect(app.get('checkbox', 'Task 5')).toBeInViewport({ ratio: 1 });
+  const placeOfLast = await app.get('checkbox', 'Task 5').boundingBox();
+  await app.get('checkbox', 'Task 1').press('Space');
+  await expect(page.getByText('1 of 5 done')).toBeVisible();
+  expect(await app.get('checkbox', 'Task 5').boundingBox()).toEqual(placeOfLast);
+});
+
+test('the task that a reminder names is scrolled into view', async ({ app }) => {
+  await app.openFull('/?task=task-150', manyTasks(200, TODAY));
+  await expect(app.get('checkbox', 'Task 150')).toBeInViewport({ timeout: 30_000 });
+});
+
+test('2,000 leftovers move to today and back', async ({ app, page }) => {
+  await app.openFull('/', manyTasks(2000, '2026-12-01'));
+  await app.press('Review');
+  await app.press('Move all to today');
+  await expect(page.getByText('0 of 2,000 done')).toBeVisible();
+  await app.press('Undo');
+  await expect(page.getByText('2,000 left from earlier days')).toBeVisible();
+});
+
+test('the date picker goes to a picked day, and the address keeps it', async ({ app, page }) => {
+  await app.press('Choose date');
+  await app.field('Date').fill('2028-02-29');
+  await expect(page).toHaveURL(/date=2028-02-29/);
+  await page.reload();
+  await expect(app.get('button', 'Choose date, Tuesday, 29 February 2028')).toBeVisible();
+});

@@ -1,0 +1,59 @@
+// The database as a file in the browser's private file system, reached from a blank page of the app's origin.
+const initSqlJs = require('sql.js');
+
+// expo-sqlite keeps each file behind a header of this size, which starts with the file's name.
+const HEADER_BYTES = 4096;
+
+/** Closes the app in this page, so that its files can be opened. */
+async function leaveApp(page) {
+  await page.goto('/metadata.json');
+  await page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    window.storedFiles = await Array.fromAsync(folder.values());
+  });
+}
+
+/** Everything in the app's files, as one text. */
+async function readStoredText(page) {
+  await leaveApp(page);
+  return page.evaluate(async () => {
+    const texts = await Promise.all(
+      window.storedFiles.map(async (handle) => (await handle.getFile()).text()),
+    );
+    return texts.join('');
+  });
+}
+
+/** Replaces the database of an app that has run once with one that `fill(database)` makes in sql.js. */
+async function replaceDatabase(page, fill) {
+  const database = new (await initSqlJs()).Database();
+  fill(database);
+  const base64 = Buffer.from(database.export()).toString('base64');
+
+  await leaveApp(page);
+  await page.evaluate(
+    async ([encoded, headerBytes]) => {
+      // The app's worker holds the files for a moment after its page has gone.
+      const openForWriting = (handle, tries = 100) =>
+        handle.createWritable({ keepExistingData: true }).catch(async (error) => {
+          if (tries === 0) throw error;
+          await new Promise((resolve) => setTimeout(resolve, 100));
+          return openForWriting(handle, tries - 1);
+        });
+
+      for (const handle of window.storedFiles) {
+        const file = await openForWriting(handle);
+        const [name] = (await (await handle.getFile()).slice(0, 512).text()).split('\0');
+        await file.truncate(headerBytes);
+        if (name.endsWith('planner.db')) {
+          const data = Uint8Array.from(atob(encoded), (character) => character.charCodeAt(0));
+          await file.write({ type: 'write', position: headerBytes, data });
+        }
+        await file.close();
+      }
+    },
+    [base64, HEADER_BYTES],
+  );
+}
+
+module.exports = { readStoredText, replaceDatabase };
