@@ -18,7 +18,7 @@ export default function useForm(initial, save) {
   const [pristine, setPristine] = useState(initial);
   const [draft, setDraft] = useState(initial);
   const [problems, setProblems] = useState({});
-  const [refusal, setRefusal] = useState(null);
+  const [focusRequest, setFocusRequest] = useState(null);
   const phase = useRef('editing');
 
   /** Sets one or more fields, by path. */
@@ -45,16 +45,18 @@ export default function useForm(initial, save) {
         phase.current = 'editing';
         if (!(error instanceof InvalidDraftError)) return reportFailure(error);
         setProblems(error.problems);
-        setRefusal({ firstPath: Object.keys(error.problems)[0] });
+        setFocusRequest({ path: Object.keys(error.problems)[0] });
       },
     );
   }
 
-  function startOver(next) {
+  /** Unlocks a saved form with a new draft, and puts the focus on the field at `path`, if one is given. */
+  function startOver(next, path) {
     phase.current = 'editing';
     setPristine(next);
     setDraft(next);
     setProblems({});
+    setFocusRequest({ path });
   }
 
   /** The props of the field at `path`. A refused save asks the first field at fault to take the focus. */
@@ -62,7 +64,7 @@ export default function useForm(initial, save) {
     value: valueAt(draft, path),
     onChange: (value) => change({ [path]: value }),
     error: problems[path] && t(`problems.${problems[path].key}`, problems[path].values),
-    focusRequest: problems[path] && refusal.firstPath === path ? refusal : null,
+    focusRequest: focusRequest?.path === path ? focusRequest : null,
   });
 
   return {

@@ -73,9 +73,9 @@ export const syncCalendar = () =>
       console.error(error);
       return noReading('failed');
     });
-    const wasConnected = usePhoneCalendar.getState().status === 'connected';
+    const { status: statusBefore } = usePhoneCalendar.getState();
     usePhoneCalendar.setState(reading);
-    if (wasConnected || reading.status === 'connected') announce(['events']);
+    if (reading.status === 'connected' || reading.status !== statusBefore) announce(['events']);
   });
 
 /** Syncs now and on each return to the foreground, until the returned function is called. */

@@ -50,15 +50,16 @@ async function changeEvent(id, calendarId, change) {
 }
 
 // The phone is called last inside the transaction, so that its failure undoes the app's side.
-const updateInPlace = (before, event) =>
+const updateInPlace = (event, edits) =>
   write(['events'], async (db) => {
-    await db.update('events', before.id, event);
-    const schedule = hasSameTimes(before, event) ? null : event;
-    await onPhone(DeviceCalendar.update(before.deviceEventId, { title: event.title, schedule }));
+    await db.update('events', event.id, { reminderMin: event.reminderMin, ...edits });
+    const schedule = changesTimes(edits) ? event : null;
+    if (edits.title || schedule)
+      await onPhone(DeviceCalendar.update(event.deviceEventId, { title: edits.title, schedule }));
   });
 
 // The old event on the phone goes last, so that no failure on the way can lose it.
-async function saveAnew(id, before, event) {
+async function saveAnew({ id, ...event }, before) {
   const { deviceCalendarId } = event;
   const deviceEventId =
     deviceCalendarId &&
@@ -73,25 +74,39 @@ async function saveAnew(id, before, event) {
     await attempt(DeviceCalendar.remove(before.deviceEventId), 'failures.phoneLeftover');
 }
 
-/** Times that were left as the form showed them keep their zone, even when edited from another. */
-function timesToStore(times, before) {
-  const shown = before && fromClockTimes(toClockTimes(before, times.timeZone), times.timeZone);
-  if (!shown || !hasSameTimes(shown, times)) return times;
-  return Object.fromEntries(Object.keys(times).map((key) => [key, before[key]]));
+const changesTimes = (edits) => 'allDay' in edits;
+
+/** What the person changed in the form. Untouched times keep their zone, even when seen from another. */
+function editsOf({ times, ...fields }, opened) {
+  const timesAsShown = fromClockTimes(toClockTimes(opened, times.timeZone), times.timeZone);
+  return {
+    ...Object.fromEntries(Object.entries(fields).filter(([key, value]) => value !== opened[key])),
+    ...(!hasSameTimes(timesAsShown, times) && times),
+  };
 }
 
-export async function saveEvent(draft, id) {
-  const { times, ...fields } = parseDraft(eventSchema(readZone()), draft);
-  await changeEvent(id, fields.deviceCalendarId, async (before) => {
-    const event = { ...fields, ...timesToStore(times, before) };
+/** `opened` is the event as its form found it. Only edits are applied, as the phone may have changed it since. */
+export async function saveEvent(draft, opened) {
+  const parsed = parseDraft(eventSchema(readZone()), draft);
+  await changeEvent(opened?.id, parsed.deviceCalendarId, async (before) => {
+    const { times, ...fields } = parsed;
+    const edits = before ? editsOf(parsed, opened) : { ...fields, ...times };
+    const event = { ...before, ...edits };
     const isSameKind = ['deviceCalendarId', 'recurrence', 'allDay'].every(
       (key) => before?.[key] === event[key],
     );
-    const keepsSchedule = isSameKind && hasSameTimes(before, event);
-    if (event.deviceCalendarId && !keepsSchedule && !DeviceCalendar.canHold(event)) {
-      throw new InvalidDraftError({ deviceCalendarId: { key: 'phoneCannotHold' } });
+
+    if (!isSameKind || changesTimes(edits)) {
+      if ([before?.recurrence, event.recurrence].includes('custom'))
+        throw new ExplainedError('failures.phoneRule');
+      if (event.deviceCalendarId && !DeviceCalendar.canHold(event)) {
+        throw new InvalidDraftError({ deviceCalendarId: { key: 'phoneCannotHold' } });
+      }
     }
-    await (before?.deviceEventId && isSameKind ? updateInPlace(before, event) : saveAnew(id, before, event));
+
+    const isOnPhone = before?.deviceEventId && (await onPhone(DeviceCalendar.find(before.deviceEventId)));
+    if (isOnPhone && isSameKind) await updateInPlace(event, edits);
+    else await saveAnew(event, before);
   });
 }
 

@@ -3,7 +3,7 @@ import { DateTime, IANAZone } from 'luxon';
 import { asUtcDate, fromUtcDate, MINUTE_MS } from './days';
 import { memoize } from './memoize';
 
-export const isZone = (name) => IANAZone.isValidZone(name);
+export const isZone = memoize((name) => IANAZone.isValidZone(name));
 
 /** A time that the clock skips moves forward; one that comes twice is the first. */
 export const instantAt = memoize((day, time, zone) => {

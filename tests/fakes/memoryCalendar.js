@@ -45,7 +45,7 @@ export const DeviceCalendar = {
   },
 
   async update(id, { title, schedule }) {
-    Object.assign(await DeviceCalendar.find(id), { title }, schedule && timesOf(schedule));
+    Object.assign(await DeviceCalendar.find(id), title && { title }, schedule && timesOf(schedule));
   },
 
   async remove(id) {

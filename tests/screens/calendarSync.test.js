@@ -168,6 +168,61 @@ describe('an event that the app wrote to the phone', () => {
     expect(logged.take()).toMatch(`${call} failed`);
   });
 
+  test('keeps what was changed on the phone while its form was open', async () => {
+    await addChoir('Home', 'Weekly');
+    await press('Choir');
+    await changeOnPhone({
+      title: 'Moved',
+      ...AT_TWO,
+      recurrenceRule: { frequency: 'weekly', interval: 2, occurrence: 5 },
+    });
+    const onPhone = structuredClone(agenda.all());
+
+    await pick('Start time', '09:00');
+    await press('Save');
+    expect(screen.getByText(/rule that was set on your phone/)).toBeVisible();
+    expect(logged.take()).toMatch('failures.phoneRule');
+
+    await pick('Start time', '11:00');
+    await choose('At time');
+    await press('Save');
+    expect(agenda.all()).toEqual(onPhone);
+    expect(tray.pending()[0]).toMatchObject({ title: 'Moved', at: AT_TWO.startDate });
+  });
+
+  test('is written anew when it was deleted on the phone while its form was open', async () => {
+    await addChoir('Home');
+    await press('Choir');
+    agenda.events.clear();
+    await resume();
+    type('Title', 'Rehearsal');
+    await press('Save');
+    expect(eventNames()).toEqual(['Rehearsal, Wednesday, 11:00–12:00, phone calendar']);
+  });
+
+  test('keeps its reminders as they are through a failed reading', async () => {
+    await addChoir('Home', 'Weekly', 'At time');
+    await changeOnPhone({
+      recurrenceRule: { frequency: 'weekly', occurrence: 4 },
+      skipped: ['2027-01-13T10:00:00.000Z'],
+    });
+    const pending = tray.pending();
+    agenda.failing = ['events'];
+    await resume();
+    expect(pending).toHaveLength(3);
+    expect(tray.pending()).toEqual(pending);
+    expect(logged.take()).toMatch('events failed');
+  });
+
+  test.each([{ method: 'email' }, { absoluteDate: AT_TWO.startDate }])(
+    'still reminds beside the alarm %j',
+    async (alarm) => {
+      await addChoir('Home', 'At time');
+      await changeOnPhone({ alarms: [{ relativeOffset: 0, ...alarm }] });
+      expect(tray.pending()).toHaveLength(1);
+    },
+  );
+
   test('is not saved when the phone refuses, and the draft stays', async () => {
     agenda.failing = ['create'];
     await addChoir('Home');

@@ -158,6 +158,12 @@ describe('settings', () => {
   });
 });
 
+test('a zone that Intl refuses does not stop the launch', async () => {
+  phone.zone = 'Atlantis/Capital';
+  await launch();
+  expect(dayPercent()).toBe(0);
+});
+
 describe('a database that will not open', () => {
   test.each([
     ['a newer version', () => disk.exec('PRAGMA user_version = 99'), 'This app needs an update'],

@@ -22,7 +22,7 @@ export const storeQuest = (title, difficulty, id) => saveQuest({ title, difficul
 export const storeDream = (title, fields, id) =>
   saveDream({ title, horizon: 'short', note: '', links: [], ...fields }, id);
 
-export const storeEvent = (title, fields, id) =>
+export const storeEvent = (title, fields, opened) =>
   saveEvent(
     {
       title,
@@ -36,7 +36,7 @@ export const storeEvent = (title, fields, id) =>
       deviceCalendarId: null,
       ...fields,
     },
-    id,
+    opened,
   );
 
 /** Each ingredient is [name, quantity, unit]. */

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { deleteEvent, saveEvent } from '../../services/events';
@@ -43,7 +44,8 @@ function CalendarField({ savedId, ...field }) {
 /** `day` is where a new event starts. */
 export default function EventForm({ event, day }) {
   const { t } = useLocale();
-  const form = useForm(toDraft(event, day), (draft) => saveEvent(draft, event?.id));
+  const [opened] = useState(event);
+  const form = useForm(toDraft(event, day), (draft) => saveEvent(draft, opened));
   const { allDay, startDate, startTime, recurrence } = form.draft;
   const isSeries = Boolean(event) && event.recurrence !== 'none';
   // Writing a rule that the app cannot read would destroy it.

@@ -3,19 +3,10 @@ import Chip from './Chip';
 import Field from './Field';
 
 /** One of `options`, as chips. `titleOf(option)` words each; `isLocked` disables all but the chosen one. */
-export default function ChoiceField({
-  label,
-  options,
-  titleOf,
-  value,
-  onChange,
-  error,
-  hint,
-  isLocked = false,
-}) {
+export default function ChoiceField({ options, titleOf, value, onChange, isLocked = false, ...field }) {
   return (
-    <Field label={label} error={error} hint={hint}>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
         {options.map((option) => (
           <Chip
             key={String(option)}

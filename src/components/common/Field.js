@@ -1,21 +1,24 @@
-import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { use, useEffect, useRef } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { RevealContext } from './FormBody';
 import Text from './Text';
 
 export const inputFrame = (error) =>
   `min-h-14 rounded-field border bg-surface px-4 ${error ? 'border-danger' : 'border-edge'}`;
 
-/** A label above a control, and its error or hint below. */
+/** A label above a control, and its error or hint below. A `focusRequest` brings an error to notice. */
 export default function Field({ label, error, hint, focusRequest, className = '', children }) {
-  const errorText = useRef(null);
+  const frame = useRef(null);
+  const reveal = use(RevealContext);
 
-  // A browser scrolls to the focused control but not to the error under it; phones leave room through FormBody.
   useEffect(() => {
-    if (focusRequest) errorText.current?.scrollIntoView?.({ block: 'nearest' });
-  }, [focusRequest]);
+    if (!focusRequest || !error) return;
+    reveal?.(frame.current);
+    AccessibilityInfo.announceForAccessibility(error);
+  }, [focusRequest, error, reveal]);
 
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={frame} className={`gap-1.5 ${className}`}>
       {label && (
         <Text variant="label" tone="muted" aria-hidden>
           {label}
@@ -23,7 +26,7 @@ export default function Field({ label, error, hint, focusRequest, className = ''
       )}
       {children}
       {error && (
-        <Text ref={errorText} role="alert" aria-live="assertive" tone="danger">
+        <Text role="alert" tone="danger">
           {error}
         </Text>
       )}

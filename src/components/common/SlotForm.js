@@ -60,7 +60,7 @@ export default function SlotForm({ form, choice, catalogue, onClear, children })
         {(rows.length >= SEARCH_FROM || search !== '') && (
           <TextField label={t('common.search')} value={typed} onChange={setTyped} />
         )}
-        <Field error={choice.error} className="shrink">
+        <Field error={choice.error} focusRequest={choice.focusRequest} className="shrink">
           <FlatList
             role="radiogroup"
             aria-label={t(`${scope}.title`)}

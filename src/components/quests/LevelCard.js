@@ -13,11 +13,11 @@ export default function LevelCard({ totalXp, awardCount }) {
   const toNext = t('quests.toNext', { xp: xpToNext });
   return (
     <LeadCard className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View aria-live="polite" className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="figure" tone="white">
           {t('quests.level', { level })}
         </Text>
-        <Text variant="figure" tone="glow" aria-live="polite">
+        <Text variant="figure" tone="glow">
           {t('quests.xp', { xp: totalXp })}
         </Text>
       </View>

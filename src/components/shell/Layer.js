@@ -16,7 +16,8 @@ export default function Layer({ label, onClose, isCovered = false, children }) {
   return (
     <View
       role="dialog"
-      aria-modal={!isCovered}
+      accessibilityViewIsModal={!isCovered}
+      collapsable={false}
       aria-hidden={isCovered}
       aria-label={label}
       onAccessibilityEscape={onClose}

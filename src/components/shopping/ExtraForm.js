@@ -11,7 +11,7 @@ const BLANK_EXTRA = { name: '', quantity: '' };
 export default function ExtraForm({ monday }) {
   const { t } = useLocale();
   const form = useForm(BLANK_EXTRA, (draft) => addExtra(draft, monday));
-  const add = () => form.submit(() => form.startOver(BLANK_EXTRA));
+  const add = () => form.submit(() => form.startOver(BLANK_EXTRA, 'name'));
 
   return (
     <View className="gap-2">

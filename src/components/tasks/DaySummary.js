@@ -45,18 +45,14 @@ export default function DaySummary({ progress, tasks, streak }) {
   return (
     <LeadCard className="flex-row items-center gap-3">
       {/* Tall enough for every line, so that a tick never shifts the rows below. */}
-      <View className="min-h-28 flex-1 items-start justify-center gap-1">
+      <View aria-live="polite" className="min-h-28 flex-1 items-start justify-center gap-1">
         <Text variant="label" tone="haze">
           {capitalize(format.day(progress.date, 'long'))}
         </Text>
         <Text variant="figure" tone="white">
           {count}
         </Text>
-        {justFinished && (
-          <Text tone="glow" aria-live="polite">
-            {t('tasks.celebration')}
-          </Text>
-        )}
+        {justFinished && <Text tone="glow">{t('tasks.celebration')}</Text>}
         {next && (
           <Text variant="note" tone="haze" numberOfLines={2} className="max-w-full">
             {t('tasks.next', { title: next.title, time: format.time(next.time) })}

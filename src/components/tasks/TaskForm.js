@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
 import showScreen from '../../hooks/showScreen';
 import useForm from '../../hooks/useForm';
@@ -25,7 +24,6 @@ export default function TaskForm({ task, day }) {
   const { t, format } = useLocale();
   const today = useToday();
   const form = useForm(task ? toDraft(task) : blankTask(day), (draft) => saveTask(draft, task?.id));
-  const [round, setRound] = useState(1);
   const { date, time, reminderMin } = form.draft;
 
   function changeTime(next) {
@@ -51,13 +49,11 @@ export default function TaskForm({ task, day }) {
 
   const saveAndAddAnother = () =>
     form.submit((saved) => {
-      form.startOver(blankTask(saved.date));
-      setRound(round + 1);
+      form.startOver(blankTask(saved.date), 'title');
       if (saved.date === day) postToast({ message: t('tasks.added', { title: saved.title }) });
       else tellWhere(saved);
     });
 
-  const title = form.field('title');
   const addAnother = !task && (
     <Button kind="outline" title={t('tasks.saveAndAdd')} onPress={saveAndAddAnother} className="shrink" />
   );
@@ -65,10 +61,9 @@ export default function TaskForm({ task, day }) {
   return (
     <Form form={form} onSave={save} secondButton={addAnother}>
       <TextField
-        {...title}
+        {...form.field('title')}
         label={t('common.title')}
         autoFocus
-        focusRequest={title.focusRequest ?? (round > 1 && round)}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={save}

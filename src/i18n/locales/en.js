@@ -82,6 +82,7 @@ export default {
     phoneOff:
       'This event belongs in your phone’s calendar, which is not connected. Turn sync on in Settings.',
     phoneLeftover: 'Saved, but the old event is still in your phone’s calendar. Delete it there.',
+    phoneRule: 'This series has a rule that was set on your phone. Change its times there.',
   },
   storage: {
     unreadable: {

@@ -96,6 +96,7 @@ export default {
       'Cet événement dépend du calendrier du téléphone, qui n’est pas connecté. Activez la synchronisation dans les réglages.',
     phoneLeftover:
       'Enregistré, mais l’ancien événement est resté dans le calendrier du téléphone. Supprimez-le là-bas.',
+    phoneRule: 'La répétition de cette série vient du téléphone. Modifiez-y ses horaires.',
   },
   storage: {
     unreadable: {

@@ -6,8 +6,9 @@ import { clockAt } from '../../utils/zones';
 import { toPermission } from './permission';
 import { fieldsToCarry, fieldsToResend, fromPhoneEvent, IS_ANDROID, toPhoneSchedule } from './phoneEvents';
 
-// Android returns only events that lie wholly inside the range, so it is asked for a far wider one.
-const PADDING_MS = (IS_ANDROID ? 120 : 1) * DAY_MS;
+// Android returns only events that lie wholly inside the range, so it is asked for a wider one.
+// Each occurrence costs it a query, which keeps the padding from being wider still.
+const PADDING_MS = (IS_ANDROID ? 45 : 1) * DAY_MS;
 const NOT_FOUND_CODES = ['E_EVENT_NOT_FOUND', 'ERR_EVENT_NOT_FOUND'];
 // Without this, iOS changes only the first occurrence.
 const WHOLE_SERIES = { futureEvents: true };
@@ -70,12 +71,12 @@ export const DeviceCalendar = {
     });
   },
 
-  /** Changes the title, and the times when a `schedule` is given. It cannot change a rule or a calendar. */
+  /** Changes the `title` and the `schedule`, each only if it is given. It cannot change a rule or a calendar. */
   async update(id, { title, schedule }) {
     const details = fieldsToResend(await Calendar.getEventAsync(id));
     await Calendar.updateEventAsync(
       id,
-      { ...details, title, ...(schedule && toPhoneSchedule(schedule)) },
+      { ...details, ...(title && { title }), ...(schedule && toPhoneSchedule(schedule)) },
       WHOLE_SERIES,
     );
   },

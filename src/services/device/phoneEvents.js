@@ -30,6 +30,10 @@ function readTimes({ allDay, startDate, endDate }) {
   return { allDay: true, startsAt: null, endsAt: null, ...days };
 }
 
+// iOS gives an offset of 0 even to an alarm that goes by date or by place.
+const ringsByOffset = ({ absoluteDate, structuredLocation, method }) =>
+  !absoluteDate && !structuredLocation && !['email', 'sms'].includes(method);
+
 export const fromPhoneEvent = (raw) => ({
   id: raw.id,
   // An occurrence that was edited by itself has an id of its own on Android.
@@ -40,7 +44,7 @@ export const fromPhoneEvent = (raw) => ({
   // iOS gives a translated abbreviation, which names no zone.
   timeZone: IS_ANDROID && !raw.allDay && isZone(raw.timeZone) ? raw.timeZone : null,
   recurrence: readRecurrence(raw.recurrenceRule),
-  alarmMinutes: (raw.alarms ?? []).map(({ relativeOffset }) => 0 - relativeOffset),
+  alarmMinutes: (raw.alarms ?? []).filter(ringsByOffset).map(({ relativeOffset }) => 0 - relativeOffset),
 });
 
 const toIso = (instant) => new Date(instant).toISOString();
@@ -65,7 +69,7 @@ const DETAILS = ['notes', 'location', 'alarms', 'availability'];
 
 /** What an update wipes unless it is sent again. */
 export const fieldsToResend = (raw) =>
-  pickPresent(raw, [...DETAILS, 'allDay', ...(IS_ANDROID ? ['timeZone', 'endTimeZone'] : [])]);
+  pickPresent(raw, [...DETAILS, 'title', 'allDay', ...(IS_ANDROID ? ['timeZone', 'endTimeZone'] : [])]);
 
 /** What was added on the phone, to be given to the event that replaces this one. */
 export const fieldsToCarry = (raw) => pickPresent(raw, [...DETAILS, 'url']);

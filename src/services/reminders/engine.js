@@ -17,7 +17,7 @@ const PASS_DELAY_MS = 120;
 const TEST_DELAY_MS = 3000;
 
 const enqueue = createQueue();
-const inTurn = (job) => attempt(enqueue(job), 'failures.reminders');
+const inTurn = (job, failureKey = 'failures.reminders') => attempt(enqueue(job), failureKey);
 
 let describedIn = null;
 
@@ -64,7 +64,7 @@ export function startReminders({ onOpen }) {
 
   async function respond(action, reminder) {
     if (reminder.itemId) {
-      if (action !== 'open') await attempt(enqueue(() => pressButton(action, reminder)));
+      if (action !== 'open') await inTurn(() => pressButton(action, reminder), 'failures.save');
       // The tap can arrive before the app knows that it is back, and that the day has changed.
       refreshMoment();
       onOpen(reminder);
@@ -91,7 +91,7 @@ export function startReminders({ onOpen }) {
 
 export async function allowReminders() {
   // Android shows its prompt only once a channel exists.
-  await enqueue(describeKinds);
+  await inTurn(describeKinds);
   if ((await Notifier.permission()) === 'askable') await Notifier.requestPermission();
   await updateReminders();
 }

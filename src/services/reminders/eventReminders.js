@@ -39,17 +39,24 @@ function remindersUntil(to, events, { today, zone }) {
 
 /** Series never end, so they are unrolled only as far as it takes to fill the plan. */
 function nearestOfSeries(series, moment) {
-  let reminders = [];
+  if (series.length === 0) return [];
+  let reminders;
   for (const days of LOOK_AHEAD_DAYS) {
-    reminders = remindersUntil(addDays(moment.today, days + SLACK_DAYS), series, moment);
-    const [first, last] = [addDays(moment.today, SLACK_DAYS), addDays(moment.today, days)];
-    if (
-      series.length === 0 ||
-      reminders.filter(({ day }) => day >= first && day <= last).length >= MAX_PENDING
-    )
-      break;
+    // Near either end of the range a reminder may be past, or have a nearer one just outside.
+    const [first, last] = [SLACK_DAYS, days].map((count) => addDays(moment.today, count));
+    reminders = remindersUntil(addDays(last, SLACK_DAYS), series, moment);
+    const fillsPlan = reminders.filter(({ day }) => day >= first && day <= last).length >= MAX_PENDING;
+    if (fillsPlan) break;
   }
   return reminders;
+}
+
+/** Until the phone's calendar has been read, what is pending for its events is better than a guess. */
+function keepUnread(reminders, events, pending) {
+  if (![null, 'failed'].includes(usePhoneCalendar.getState().status)) return reminders;
+  const unreadIds = new Set(events.filter(({ deviceEventId }) => deviceEventId).map(({ id }) => id));
+  const isUnread = ({ itemId }) => unreadIds.has(itemId);
+  return [...reminders.filter((reminder) => !isUnread(reminder)), ...pending.filter(isUnread)];
 }
 
 export const eventReminders = {
@@ -58,10 +65,11 @@ export const eventReminders = {
   topics: ['events'],
   setting: 'notifEvents',
 
-  async candidates(db, moment) {
+  async candidates(db, { pending, ...moment }) {
     const singles = await selectNearestRows(db, SINGLE_EVENTS, moment.today);
     const series = await db.all(`SELECT * FROM events WHERE recurrence <> 'none' AND ${RINGS}`);
-    return [...remindersUntil(LAST_DAY, singles, moment), ...nearestOfSeries(series, moment)];
+    const reminders = [...remindersUntil(LAST_DAY, singles, moment), ...nearestOfSeries(series, moment)];
+    return keepUnread(reminders, [...singles, ...series], pending);
   },
 
   isCurrent: async (db, { itemId }) => (await db.find('events', itemId)) !== null,

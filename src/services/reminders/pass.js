@@ -14,11 +14,11 @@ import { sourceOf, SOURCES } from './sources';
 // The test notification has no item, and is left alone.
 const isForItem = (reminder) => Boolean(reminder.itemId);
 
-async function selectCandidates(db, moment) {
+async function selectCandidates(db, context) {
   const profile = await selectProfile(db);
   const candidates = [];
   for (const source of SOURCES.filter(({ setting }) => profile[setting])) {
-    for (const reminder of await source.candidates(db, { ...moment, profile })) {
+    for (const reminder of await source.candidates(db, { ...context, profile })) {
       candidates.push({ ...reminder, kind: source.kind });
     }
   }
@@ -35,6 +35,7 @@ async function selectOutdated(db, shown) {
 
 /** Worded from the day on which it rings, so that "tomorrow" is true when it is read. */
 function withBody({ time, ...reminder }, zone) {
+  if (reminder.body) return reminder;
   const { t, format } = currentLocale();
   const day = format.relativeDay(clockAt(reminder.fireAt, zone).day, reminder.day);
   return { ...reminder, body: capitalize(time ? t('days.at', { day, time: format.time(time) }) : day) };
@@ -70,7 +71,7 @@ export async function runPass() {
   const { now, zone } = moment;
   const { log, candidates, toDismiss } = await read(async (db) => ({
     log: await selectLog(db, now),
-    candidates: permission === 'granted' ? await selectCandidates(db, moment) : [],
+    candidates: permission === 'granted' ? await selectCandidates(db, { ...moment, pending }) : [],
     toDismiss: await selectOutdated(db, shown),
   }));
 
