@@ -13,10 +13,11 @@ import { addDays } from '../../src/utils/days';
 export default function TodayRoute() {
   const { t } = useLocale();
   const [day, chooseDay] = useChosenDay();
-  const result = useLiveQuery(readDay, day, useToday());
+  const today = useToday();
+  const result = useLiveQuery(readDay, day, today);
 
   const step = (days) => chooseDay(addDays(day, days));
-  const addTask = () => openForm('task', { date: day });
+  const addTask = () => openForm('task', day === today ? {} : { date: day });
 
   return (
     <Screen isTab title={t('tabs.index')}>

@@ -3,10 +3,10 @@ import useLiveQuery from './useLiveQuery';
 
 const PAGE_SIZE = 30;
 
-/** A live list that grows as it is scrolled. The query takes a limit as its last argument and returns `{ rows }`. */
-export default function usePagedQuery(query, ...args) {
+/** A live list that grows as it is scrolled. `query(filter, limit)` returns `{ rows }`. */
+export default function usePagedQuery(query, filter = null) {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const result = useLiveQuery(query, ...args, limit);
+  const result = useLiveQuery(query, filter, limit);
 
   function loadMore() {
     if (result.data?.rows.length >= limit) setLimit(limit * 2);

@@ -40,7 +40,7 @@ export const readDay = defineQuery(['tasks'], async (db, day, today) => ({
 const LEFTOVERS = `SELECT * FROM tasks WHERE done = 0 AND date < ?1 ORDER BY ${DISPLAY_ORDER}`;
 
 /** Unfinished tasks from before today, with those of `tickedIds` kept in their place once they are done. */
-export const readLeftovers = defineQuery(['tasks'], async (db, today, tickedIds, limit) => ({
+export const readLeftovers = defineQuery(['tasks'], async (db, { today, tickedIds }, limit) => ({
   rows: await db.all(
     `SELECT ${ROW_COLUMNS} FROM (
        SELECT * FROM (${LEFTOVERS} LIMIT ?3)

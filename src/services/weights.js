@@ -7,7 +7,7 @@ import { weightSchema } from './schemas/weight';
 export const selectWeights = (db, limit) =>
   db.all('SELECT * FROM weightEntries ORDER BY date DESC LIMIT ?', limit);
 
-export const readWeights = defineQuery(['weights'], async (db, limit) => ({
+export const readWeights = defineQuery(['weights'], async (db, _filter, limit) => ({
   rows: await selectWeights(db, limit),
 }));
 

@@ -7,14 +7,17 @@ export const openSheet = (title, content) => useOverlays.setState({ sheet: { tit
 
 export const closeSheet = () => useOverlays.setState({ sheet: null });
 
-/** Asks before something that cannot be undone, and resolves to whether the person agreed. */
-export const askToConfirm = ({ title, message, action, icon = 'trash-outline' }) =>
+/**
+ * Asks before something that cannot be undone, and resolves to whether the person agreed.
+ * `question` holds the props of a `Confirmation`.
+ */
+export const askToConfirm = (question) =>
   new Promise((resolve) => {
     function answer(agreed) {
       useOverlays.setState({ question: null });
       resolve(agreed);
     }
-    useOverlays.setState({ question: { title, message, action, icon, answer } });
+    useOverlays.setState({ question: { ...question, answer } });
   });
 
 export function closeOverlays() {

@@ -121,6 +121,22 @@ describe('the list', () => {
 });
 
 describe('options and Undo', () => {
+  test('the second half of a double tap does not reach the row that slides under it', async () => {
+    const onOneSpot = { nativeEvent: { pageX: 300, pageY: 200 } };
+    await launchWith(
+      [
+        ['A', { date: '2027-01-05' }],
+        ['B', { date: '2027-01-05' }],
+      ],
+      { url: '/task/review' },
+    );
+    for (const title of 'AB') {
+      fireEvent.press(get('button', `Move to today, ${title}`), onOneSpot);
+      await settle(150);
+    }
+    expect(titles()).toEqual(['B']);
+  });
+
   test('three quick deletes come back with their ids, order, ticks and reminders', async () => {
     await launchWith([['A', { time: '18:00', reminderMin: 0 }], 'B', 'C', 'D']);
     await tick('B');
@@ -189,7 +205,7 @@ describe('the form', () => {
   });
 
   test.each([
-    ['   ', 'This field is required.'],
+    [' \u200b ', 'This field is required.'],
     ['x'.repeat(121), 'Use at most 120 characters. This has 121.'],
   ])('refuses a bad title without cutting it', async (title, message) => {
     await launch();
@@ -241,6 +257,16 @@ describe('the form', () => {
     await press('View');
     expect(chosenDate()).toBe('Thursday, January 7, 2027');
     expect(titles()).toEqual(['Later']);
+  });
+
+  test('a task saved after midnight says which day it went to', async () => {
+    jest.setSystemTime(new Date('2027-01-06T23:59+01:00'));
+    await launch();
+    await press('Add task');
+    type('Title', 'Late thought');
+    await settle(60_000);
+    await press('Save');
+    expect(screen.getByText('Saved for yesterday')).toBeVisible();
   });
 
   test('editing keeps the tick and the place', async () => {
@@ -302,14 +328,14 @@ describe('the ring', () => {
     await tick('A');
     await chooseOption('B', 'Delete');
     expect(dayPercent()).toBe(100);
-    expect(screen.queryByText(/Well played/)).toBeNull();
+    expect(screen.queryByText(/Nice work/)).toBeNull();
 
     await press('Undo');
     await tick('B');
-    expect(screen.getByText(/Well played/)).toBeVisible();
+    expect(screen.getByText(/Nice work/)).toBeVisible();
     await press('Next day');
     await press('Previous day');
-    expect(screen.queryByText(/Well played/)).toBeNull();
+    expect(screen.queryByText(/Nice work/)).toBeNull();
   });
 });
 
@@ -325,6 +351,8 @@ describe('the stepper', () => {
     await press('Next day');
     expect(chosenDate()).toBe('Tuesday, February 29, 2028');
     await press('Go to today');
+    await press('Next day');
+    await press('Today', 'tab');
     expect(screen.getByText('Today, Jan 6')).toBeVisible();
   });
 

@@ -161,7 +161,7 @@ const WEEK = [MONDAY, { today: TODAY, zone: 'Europe/Paris' }];
 
 test.each([
   ['day', () => readDay(TODAY, TODAY)],
-  ['leftover', () => readLeftovers(TODAY, ['task-done'], 30)],
+  ['leftover', () => readLeftovers({ today: TODAY, tickedIds: ['task-done'] }, 30)],
   ['quest', () => readQuests('completed', 30)],
   ['dream', () => readDreams({ short: 10, long: 10, lifetime: 10 })],
   ['calendar week', () => readCalendarWeek(...WEEK)],

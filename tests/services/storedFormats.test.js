@@ -141,6 +141,6 @@ describe('a version 1 database', () => {
       { date: TODAY, slot: 'morning', done: true, kcalBurned: 280 },
       { date: '2027-01-08', slot: 'evening', done: false },
     ]);
-    expect((await readWeights(10)).rows).toMatchObject([{ date: '2027-01-05', kg: 84.5 }]);
+    expect((await readWeights(null, 10)).rows).toMatchObject([{ date: '2027-01-05', kg: 84.5 }]);
   });
 });

@@ -1,15 +1,17 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { deleteEvent, saveEvent } from '../../services/events';
 import { readMoment } from '../../store/moment';
 import { usePhoneCalendar } from '../../store/phoneCalendar';
-import { HOUR_MS, minutesOf, timeOfHour } from '../../utils/days';
+import { HOUR_MS, minutesOf, mondayOf, timeOfHour } from '../../utils/days';
 import { ALL_DAY_START, endAfter, toClockTimes } from '../../utils/rules/eventTimes';
 import ChoiceField from '../common/ChoiceField';
 import DeleteButton from '../common/DeleteButton';
 import Form from '../common/Form';
 import Notice from '../common/Notice';
+import tellWhereSaved from '../common/tellWhereSaved';
 import TextField from '../common/TextField';
 import ReminderField from '../reminders/ReminderField';
 import EventTimesFields from './EventTimesFields';
@@ -57,8 +59,15 @@ export default function EventForm({ event, day }) {
     Boolean,
   );
 
+  const save = () =>
+    form.submit(() => {
+      router.back();
+      const dayInView = opened ? toDraft(opened).startDate : day;
+      if (mondayOf(startDate) !== mondayOf(dayInView)) tellWhereSaved('/calendar', { date: startDate });
+    });
+
   return (
-    <Form form={form}>
+    <Form form={form} onSave={save}>
       {isSeries && (
         <Notice icon="repeat" text={t(isCustom ? 'calendar.customRule' : 'calendar.wholeSeries')} />
       )}

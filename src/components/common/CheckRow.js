@@ -23,11 +23,7 @@ export default function CheckRow({
     >
       <CheckMark isChecked={isChecked} />
       <View className="flex-1 gap-0.5">
-        <Text
-          variant={isChecked ? 'input' : 'item'}
-          tone={isChecked ? 'muted' : 'body'}
-          className={isChecked ? 'line-through' : ''}
-        >
+        <Text variant="item" tone={isChecked ? 'muted' : 'body'} className={isChecked ? 'line-through' : ''}>
           {title}
         </Text>
         {children}

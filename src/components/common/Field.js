@@ -6,8 +6,8 @@ import Text from './Text';
 export const inputFrame = (error) =>
   `min-h-14 rounded-field border bg-surface px-4 ${error ? 'border-danger' : 'border-edge'}`;
 
-/** A label above a control, and its error or hint below. A `focusRequest` brings an error to notice. */
-export default function Field({ label, error, hint, focusRequest, className = '', children }) {
+/** A label and a `lead` line above a control, and its error or hint below. A `focusRequest` brings an error to notice. */
+export default function Field({ label, lead, error, hint, focusRequest, className = '', children }) {
   const frame = useRef(null);
   const reveal = use(RevealContext);
 
@@ -24,6 +24,7 @@ export default function Field({ label, error, hint, focusRequest, className = ''
           {label}
         </Text>
       )}
+      {lead && <Text>{lead}</Text>}
       {children}
       {error && (
         <Text role="alert" tone="danger">

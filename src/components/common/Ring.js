@@ -2,7 +2,16 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 /** A circle filled clockwise from the top, around its `children`. */
-export default function Ring({ percent, size, thickness, color, trackColor, isTrackDotted, children }) {
+export default function Ring({
+  percent,
+  size,
+  thickness,
+  color,
+  trackColor,
+  trackThickness = thickness,
+  isTrackDotted,
+  children,
+}) {
   const centre = size / 2;
   const radius = centre - thickness / 2;
   const length = 2 * Math.PI * radius;
@@ -15,7 +24,7 @@ export default function Ring({ percent, size, thickness, color, trackColor, isTr
           <Circle
             {...circle}
             stroke={trackColor}
-            strokeWidth={isTrackDotted ? thickness / 2 : thickness}
+            strokeWidth={trackThickness}
             strokeDasharray={isTrackDotted ? [0.1, length / 20 - 0.1] : undefined}
           />
           {percent > 0 && (

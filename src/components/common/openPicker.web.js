@@ -23,9 +23,12 @@ function DayPicker({ value, onPick }) {
     if (!isTyping.current) finish(picked);
   }
 
-  function noteKey({ key }) {
-    if (key === 'Enter') finish(day);
-    else isTyping.current = true;
+  function noteKey(event) {
+    isTyping.current = true;
+    if (event.key !== 'Enter') return;
+    // The focus returns to the button that opened the picker, which the same key would press again.
+    event.preventDefault();
+    finish(day);
   }
 
   return (

@@ -10,7 +10,7 @@ import ChoiceField from '../common/ChoiceField';
 import PermissionNotice from './PermissionNotice';
 import { describeInstant } from './describeInstant';
 
-/** The choice of offset, and what will come of it. `startsOn` is { day, time }, or null for a series. */
+/** The choice of offset, and what will come of it. `startsOn` is { day, time }, or null where `hint` says it. */
 export default function ReminderField({ setting, startsOn, hint, isLocked, value, onChange }) {
   const locale = useLocale();
   const { t } = locale;
@@ -20,8 +20,9 @@ export default function ReminderField({ setting, startsOn, hint, isLocked, value
 
   function outlook() {
     if (isLocked) return hint;
-    if (value === null || !isAllowed || !profile) return null;
-    if (!profile[setting]) return t('reminders.switchedOff');
+    if (value === null) return t('reminders.noneChosen');
+    if (!isAllowed) return t('reminders.blocked');
+    if (profile && !profile[setting]) return t('reminders.switchedOff');
     if (!isDay(startsOn?.day) || !isTime(startsOn.time)) return hint;
     const fireAt = ringInstant(instantAt(startsOn.day, startsOn.time, moment.zone), value, moment.zone);
     if (fireAt <= moment.now) return t('reminders.passed');
@@ -34,7 +35,7 @@ export default function ReminderField({ setting, startsOn, hint, isLocked, value
         label={t('reminders.label')}
         options={[null, ...REMINDER_OFFSETS]}
         titleOf={(minutes) => t(`reminders.offsets.${minutes ?? 'none'}`)}
-        hint={outlook()}
+        lead={outlook()}
         isLocked={isLocked}
         value={value}
         onChange={onChange}

@@ -6,7 +6,8 @@ import Text from '../common/Text';
 import Layer from './Layer';
 import Scrim from './Scrim';
 
-export default function Confirmation({ title, message, action, icon, answer }) {
+/** `isSecond` swaps the buttons, so that tapping twice in one place cannot answer two questions. */
+export default function Confirmation({ title, message, action, icon = 'trash-outline', isSecond, answer }) {
   const { t } = useLocale();
   const cancel = () => answer(false);
   return (
@@ -23,7 +24,7 @@ export default function Confirmation({ title, message, action, icon, answer }) {
               {message}
             </Text>
           </ScrollView>
-          <View className="flex-row flex-wrap gap-2">
+          <View className={`flex-wrap gap-2 ${isSecond ? 'flex-row-reverse' : 'flex-row'}`}>
             <Button kind="outline" title={t('common.cancel')} onPress={cancel} className="grow" />
             <Button kind="danger" title={action} onPress={() => answer(true)} className="grow" />
           </View>

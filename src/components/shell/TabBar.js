@@ -23,7 +23,8 @@ function Tab({ name, params, isActive, navigation }) {
       role="tab"
       label={title}
       aria-selected={isActive}
-      onPress={() => navigation.navigate(name, params)}
+      // A tab keeps its date while another is open; a press on the open one returns to today.
+      onPress={() => navigation.navigate(name, isActive ? {} : params)}
       // Seven labels leave no room to grow; iOS enlarges the one that is held instead.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}

@@ -35,9 +35,10 @@ const StripDay = memo(function StripDay({ progress, isChosen, isToday, onChoose 
       <Ring
         percent={dayPercent(progress)}
         size={36}
-        thickness={3}
+        thickness={3.5}
         color={isFinished(progress) ? colors.good : colors.accent}
-        trackColor={total === 0 ? colors.edge : colors.line}
+        trackColor={colors.edge}
+        trackThickness={1.5}
         isTrackDotted={total === 0}
       >
         <Text variant="strong" maxFontSizeMultiplier={1.2}>

@@ -19,7 +19,7 @@ export default function Leftovers() {
   const { t } = useLocale();
   // A row ticked here stays until the review is left, so nothing jumps and a slip can be unticked.
   const [tickedIds, setTickedIds] = useState([]);
-  const result = usePagedQuery(readLeftovers, useToday(), tickedIds);
+  const result = usePagedQuery(readLeftovers, { today: useToday(), tickedIds });
 
   function keepAndToggle(task) {
     setTickedIds((ids) => (ids.includes(task.id) ? ids : [...ids, task.id]));
@@ -27,7 +27,13 @@ export default function Leftovers() {
   }
 
   const moveAll = (
-    <Button icon="today-outline" title={t('tasks.moveAll')} onPress={moveAllAndLeave} className="mb-2" />
+    <Button
+      icon="today-outline"
+      title={t('tasks.moveAll')}
+      disabled={result.data?.rows.every((task) => task.done)}
+      onPress={moveAllAndLeave}
+      className="mb-2"
+    />
   );
   const leave = { label: t('tasks.backToToday'), onPress: () => router.back() };
   return (

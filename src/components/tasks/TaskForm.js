@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import showScreen from '../../hooks/showScreen';
 import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
@@ -12,6 +11,7 @@ import Button from '../common/Button';
 import Chip from '../common/Chip';
 import DateTimeField from '../common/DateTimeField';
 import Form from '../common/Form';
+import tellWhereSaved from '../common/tellWhereSaved';
 import TextField from '../common/TextField';
 import ReminderField from '../reminders/ReminderField';
 
@@ -19,7 +19,7 @@ const blankTask = (date) => ({ title: '', date, time: '', reminderMin: null });
 
 const toDraft = ({ title, date, time, reminderMin }) => ({ title, date, time: time ?? '', reminderMin });
 
-/** `day` is the day that was on screen when the form was opened. */
+/** `day` is the day on the screen underneath. */
 export default function TaskForm({ task, day }) {
   const { t, format } = useLocale();
   const today = useToday();
@@ -31,15 +31,7 @@ export default function TaskForm({ task, day }) {
     else form.change({ time: next, reminderMin: time === '' ? 0 : reminderMin });
   }
 
-  function tellWhere(saved) {
-    postToast({
-      message: t('tasks.savedFor', { day: format.relativeDay(today, saved.date) }),
-      action: {
-        label: t('common.view'),
-        onPress: () => showScreen('/', { date: saved.date, task: saved.id }),
-      },
-    });
-  }
+  const tellWhere = (saved) => tellWhereSaved('/', { date: saved.date, task: saved.id });
 
   const save = () =>
     form.submit((saved) => {
@@ -100,9 +92,9 @@ export default function TaskForm({ task, day }) {
       </View>
       <ReminderField
         setting="notifTasks"
-        startsOn={{ day: date, time }}
+        startsOn={task?.done ? null : { day: date, time }}
         isLocked={time === ''}
-        hint={t('tasks.needsTime')}
+        hint={t(task?.done ? 'tasks.doneIsSilent' : 'tasks.needsTime')}
         {...form.field('reminderMin')}
       />
     </Form>

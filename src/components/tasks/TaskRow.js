@@ -19,7 +19,7 @@ import TaskOptions from './TaskOptions';
 function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = toggle }) {
   const { t, format } = useLocale();
   const today = useToday();
-  // Judged as if unticked, so that a late task keeps its second line, and its height, once ticked.
+  // Judged as if unticked, so that a late task keeps the room for its pill, and its height, once ticked.
   const isPastDue = useMoment(
     (moment) => !isLeftover && isLate({ ...task, done: false }, moment.today, moment.time),
   );
@@ -54,8 +54,12 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
                 </Text>
               )}
               {reminder && <Pill icon="notifications" text={reminder} />}
-              {late && <Pill tone="warm" text={late} />}
-              {when === '' && !late && <Pill tone="good" text={t('tasks.done')} />}
+              {isPastDue && (
+                <View className="min-h-5 min-w-20 items-start">
+                  {late && <Pill tone="warm" text={late} />}
+                  {when === '' && !late && <Pill tone="good" text={t('tasks.done')} />}
+                </View>
+              )}
             </View>
           )}
         </CheckRow>

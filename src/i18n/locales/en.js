@@ -30,6 +30,7 @@ export default {
     quantity: 'Quantity',
     search: 'Search',
     kcal: '%{kcal} kcal',
+    savedFor: 'Saved for %{day}',
   },
   tabs: {
     index: 'Today',
@@ -157,7 +158,7 @@ export default {
     doneOf: { one: '%{count} of %{total} done', other: '%{count} of %{total} done' },
     next: 'Next at %{time}: %{title}',
     streak: { one: '%{count}-day streak', other: '%{count}-day streak' },
-    celebration: 'All done. Well played!',
+    celebration: 'All done. Nice work!',
     late: 'Late',
     done: 'Done',
     options: 'Options for %{title}',
@@ -177,7 +178,7 @@ export default {
     needsTime: 'Set a time to get a reminder.',
     saveAndAdd: 'Save and add another',
     added: 'Added: %{title}',
-    savedFor: 'Saved for %{day}',
+    doneIsSilent: 'This task is done, so it won’t ring.',
   },
   reminders: {
     title: 'Reminders',
@@ -211,6 +212,8 @@ export default {
       title: 'Test reminder',
       body: 'Reminders are working.',
     },
+    noneChosen: 'Nothing will ring.',
+    blocked: 'It won’t ring without notifications.',
   },
   calendar: {
     sync: 'Sync with the phone’s calendar',
@@ -263,7 +266,7 @@ export default {
     level: 'Level %{level}',
     xp: '%{xp} XP',
     progress: 'Progress to the next level',
-    toNext: '%{xp} to go to the next level',
+    toNext: '%{xp} more points to the next level',
     difficulty: 'Difficulty',
     difficulties: { easy: 'Easy', medium: 'Medium', hard: 'Hard' },
     reward: '%{difficulty} · %{xp} XP',

@@ -36,7 +36,9 @@ const limitedText = (max, tidy) =>
 // SQLite would cut a text at a NUL character, so none gets through.
 export const optionalLine = (max = 120) => limitedText(max, (typed) => typed.replace(/[\0\t\r\n]+/g, ' '));
 
-export const line = () => optionalLine().refine((text) => text !== '', 'required');
+const SOMETHING_VISIBLE = /[^\s\u200b-\u200f\u2060]/;
+
+export const line = () => optionalLine().refine((text) => SOMETHING_VISIBLE.test(text), 'required');
 
 export const paragraphs = () => limitedText(20_000, (typed) => typed.replaceAll('\0', ''));
 
