@@ -30,12 +30,15 @@ const selectHistory = (db, today) =>
     today,
   );
 
-export const readDay = defineQuery(['tasks'], async (db, day, today) => ({
-  day,
-  tasks: await db.all(`SELECT ${ROW_COLUMNS} FROM tasks WHERE date = ? ORDER BY ${DISPLAY_ORDER}`, day),
-  week: await selectWeekProgress(db, mondayOf(day)),
-  ...(await selectHistory(db, today)),
-}));
+export const readDay = defineQuery(['tasks'], async (db, day, today) => {
+  // This runs after every tick, so the three go to the database's thread together.
+  const [tasks, week, history] = await Promise.all([
+    db.all(`SELECT ${ROW_COLUMNS} FROM tasks WHERE date = ? ORDER BY ${DISPLAY_ORDER}`, day),
+    selectWeekProgress(db, mondayOf(day)),
+    selectHistory(db, today),
+  ]);
+  return { day, tasks, week, ...history };
+});
 
 const LEFTOVERS = `SELECT * FROM tasks WHERE done = 0 AND date < ?1 ORDER BY ${DISPLAY_ORDER}`;
 
@@ -79,15 +82,16 @@ export async function saveTask(draft, id) {
   });
 }
 
-// SQL flips the stored value, so taps that come faster than the screen redraws all count.
+/** Resolves to whether the task is now done. SQL flips the stored value, so fast taps all count. */
 export const toggleTask = (id) =>
-  write(['tasks'], (db) =>
-    db.run(
-      'UPDATE tasks SET done = NOT done, doneAt = iif(done, NULL, ?), snoozedUntil = NULL WHERE id = ?',
+  write(['tasks'], async (db) => {
+    const task = await db.first(
+      'UPDATE tasks SET done = NOT done, doneAt = iif(done, NULL, ?), snoozedUntil = NULL WHERE id = ? RETURNING done',
       readNow(),
       id,
-    ),
-  );
+    );
+    return task?.done;
+  });
 
 // Deleting and moving resolve to a list of changes, { task, movedTo }, which `undoTaskChanges` takes back.
 

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
@@ -19,6 +19,9 @@ import TaskOptions from './TaskOptions';
 function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = toggle }) {
   const { t, format } = useLocale();
   const today = useToday();
+  // A saved tick shows at once, without waiting for the whole day to be read again.
+  const [saved, setSaved] = useState(null);
+  const isDone = (saved?.task === task ? saved.done : null) ?? task.done;
   // Judged as if unticked, so that a late task keeps the room for its pill, and its height, once ticked.
   const isPastDue = useMoment(
     (moment) => !isLeftover && isLate({ ...task, done: false }, moment.today, moment.time),
@@ -31,7 +34,7 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
     .filter(Boolean)
     .join(', ');
   const reminder = task.reminderMin !== null && t(`reminders.offsets.${task.reminderMin}`);
-  const late = isPastDue && !task.done && t('tasks.late');
+  const late = isPastDue && !isDone && t('tasks.late');
   const showOptions = () => openSheet(task.title, <TaskOptions task={task} />);
 
   return (
@@ -41,8 +44,8 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
         <CheckRow
           title={task.title}
           label={[task.title, when, reminder, late].filter(Boolean).join(', ')}
-          isChecked={task.done}
-          onPress={() => onToggle(task)}
+          isChecked={isDone}
+          onPress={async () => setSaved({ task, done: await onToggle(task) })}
           onLongPress={showOptions}
           className="flex-1 self-stretch pl-4"
         >

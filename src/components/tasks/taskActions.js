@@ -51,10 +51,12 @@ export const move = (task, day) => withUndo(moveTask(task.id, day));
 
 export const moveAllToToday = () => withUndo(moveLeftoversToToday(readMoment().today));
 
+/** Resolves to whether the task is now done, or to nothing if the tick was not saved. */
 export const toggle = (task) =>
   attempt(
-    toggleTask(task.id).then(() => {
+    toggleTask(task.id).then((done) => {
       // A phone that cannot vibrate has still saved the tick, so this is only logged.
       impactAsync(ImpactFeedbackStyle.Light).catch(console.error);
+      return done;
     }),
   );
