@@ -1,54 +1,73 @@
 import { randomUUID } from 'expo-crypto';
 import { defineQuery, write } from '../store/database';
-import { mondayOf, sundayOf } from '../utils/days';
+import { mondayOf } from '../utils/days';
+import { groupRows } from '../utils/groupRows';
 import { carryOver, sumIngredients } from '../utils/rules/shopping';
 import { searchKey } from '../utils/text';
 import { parseDraft } from './schemas/fields';
 import { extraSchema } from './schemas/menu';
 
-const byName = (a, b) => (`${searchKey(a.name)}\n${a.unit}` < `${searchKey(b.name)}\n${b.unit}` ? -1 : 1);
+const MEALS_OF_WEEKS =
+  "json_each(?) AS week CROSS JOIN mealPlans ON date BETWEEN week.value AND date(week.value, '+6 days')";
 
-async function regenerateWeek(db, weekStart) {
-  const uses = await db.all(
-    `SELECT ingredients.name, quantity, unit, people, baseServings FROM mealPlans
-     JOIN recipes ON recipes.id = mealPlans.recipeId
-     JOIN ingredients ON ingredients.recipeId = recipes.id
-     WHERE date BETWEEN ? AND ? ORDER BY date, slot DESC, position`,
-    weekStart,
-    sundayOf(weekStart),
+/**
+ * Rebuilds the menu's lines for the weeks of these days, inside the write that changed their meals.
+ * A recipe may have been cooked every week for years, so all the weeks share the same four statements.
+ */
+export async function regenerateShopping(db, days) {
+  const weeks = JSON.stringify([...new Set(days.map(mondayOf))]);
+  const meals = await db.all(
+    `SELECT week.value AS weekStart, recipeId, people FROM ${MEALS_OF_WEEKS} ORDER BY date, slot DESC`,
+    weeks,
+  );
+  const ingredients = await db.all(
+    `SELECT recipeId, ingredients.name, quantity, unit, baseServings FROM recipes
+     JOIN ingredients ON recipeId = recipes.id
+     WHERE recipes.id IN (SELECT recipeId FROM ${MEALS_OF_WEEKS}) ORDER BY position`,
+    weeks,
   );
   const before = await db.all(
-    "DELETE FROM shoppingItems WHERE source = 'menu' AND weekStart = ? RETURNING *",
-    weekStart,
+    `DELETE FROM shoppingItems WHERE source = 'menu' AND weekStart IN (SELECT value FROM json_each(?))
+     RETURNING id, weekStart, name, unit, checked, clearedQuantity`,
+    weeks,
   );
-  const lines = carryOver(sumIngredients(uses), before).sort(byName);
-  await db.putAll(
-    'shoppingItems',
-    lines.map((line, position) => ({
-      ...line,
-      id: line.id ?? randomUUID(),
-      weekStart,
-      source: 'menu',
-      position,
-    })),
+
+  const ingredientsByRecipe = groupRows(ingredients, 'recipeId');
+  const itemsByWeek = groupRows(before, 'weekStart');
+  const usesOf = ({ recipeId, people }) =>
+    (ingredientsByRecipe.get(recipeId) ?? []).map((ingredient) => ({ ...ingredient, people }));
+
+  const items = [...groupRows(meals, 'weekStart')].flatMap(([weekStart, weekMeals]) =>
+    carryOver(sumIngredients(weekMeals.flatMap(usesOf)), itemsByWeek.get(weekStart) ?? []).map(
+      (line, position) => ({
+        ...line,
+        position,
+        id: line.id ?? randomUUID(),
+        weekStart,
+        source: 'menu',
+      }),
+    ),
   );
+  await db.putAll('shoppingItems', items);
 }
 
-/** Rebuilds the menu's lines for the weeks of these days, inside the write that changed their meals. */
-export async function regenerateShopping(db, days) {
-  for (const weekStart of new Set(days.map(mondayOf))) await regenerateWeek(db, weekStart);
+const sortKey = ({ name, unit }) => `${searchKey(name)}\n${unit}`;
+const byName = (a, b) => (sortKey(a) < sortKey(b) ? -1 : 1);
+
+async function selectMenuLines(db, monday) {
+  const sql =
+    "SELECT * FROM shoppingItems WHERE source = 'menu' AND weekStart = ? AND clearedQuantity IS NULL";
+  return (await db.all(sql, monday)).sort(byName);
 }
 
-// Extras belong to no one week: they stay on the list until they are cleared or deleted.
+// Extras belong to no one week: they stay on the list, newest first, until they are cleared or deleted.
+const selectExtras = (db) =>
+  db.all("SELECT * FROM shoppingItems WHERE source = 'extra' ORDER BY position DESC");
+
 export const readShopping = defineQuery(['shopping'], async (db, source, monday) => ({
   source,
   monday,
-  items: await (source === 'menu'
-    ? db.all(
-        "SELECT * FROM shoppingItems WHERE source = 'menu' AND weekStart = ? AND clearedQuantity IS NULL ORDER BY position",
-        monday,
-      )
-    : db.all("SELECT * FROM shoppingItems WHERE source = 'extra' ORDER BY position DESC")),
+  items: await (source === 'menu' ? selectMenuLines(db, monday) : selectExtras(db)),
 }));
 
 export async function addExtra(draft, weekStart) {

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
 import { openSheet } from '../../store/overlays';
@@ -27,7 +28,11 @@ export default function EventBlock({ occurrence, day, when, lines, className = '
       className={`overflow-hidden rounded-md border px-0.5 py-px ${colors} ${className}`}
       style={style}
     >
-      {isOnPhone && <Icon name="phone-portrait-outline" size={11} tone="good" />}
+      {isOnPhone && (
+        <View className="h-4 w-4 items-center justify-center rounded-full bg-good">
+          <Icon name="phone-portrait" size={10} tone="surface" />
+        </View>
+      )}
       <Text variant="meta" numberOfLines={lines} maxFontSizeMultiplier={1.2}>
         {title}
       </Text>

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { matchKey } from '../text';
 
 export const UNITS = ['g', 'kg', 'ml', 'l', 'pcs', 'tbsp', 'tsp'];
@@ -8,7 +9,8 @@ const ROUNDING_NOISE = 1e-9;
 
 const isMore = (quantity, than) => quantity > than * (1 + ROUNDING_NOISE);
 
-const lineKey = ({ name, unit }) => `${unit} ${matchKey(name)}`;
+const nameKey = memoize(matchKey);
+const lineKey = ({ name, unit }) => `${unit} ${nameKey(name)}`;
 
 /** One line for each name and unit among the ingredients of a week's meals, scaled to each meal's people. */
 export function sumIngredients(uses) {
