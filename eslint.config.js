@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A layer imports only from itself and the layers after it.
@@ -48,6 +48,13 @@ module.exports = defineConfig([
       eqeqeq: 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/named': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   {

@@ -1,5 +1,5 @@
-import WeekScreen from '../../src/components/common/WeekScreen';
 import CalendarWeek from '../../src/components/calendar/CalendarWeek';
+import WeekScreen from '../../src/components/common/week/WeekScreen';
 import { readCalendarWeek } from '../../src/services/events';
 
 export default function CalendarRoute() {

@@ -1,4 +1,4 @@
-import WeekScreen from '../../src/components/common/WeekScreen';
+import WeekScreen from '../../src/components/common/week/WeekScreen';
 import Overview from '../../src/components/dashboard/Overview';
 import { readDashboard } from '../../src/services/dashboard';
 

@@ -1,4 +1,4 @@
-import WeekScreen from '../../src/components/common/WeekScreen';
+import WeekScreen from '../../src/components/common/week/WeekScreen';
 import MenuWeek from '../../src/components/menu/MenuWeek';
 import { readMenu } from '../../src/services/meals';
 

@@ -1,4 +1,4 @@
-import WeekScreen from '../../src/components/common/WeekScreen';
+import WeekScreen from '../../src/components/common/week/WeekScreen';
 import SportWeek from '../../src/components/sport/SportWeek';
 import { readSportWeek } from '../../src/services/sessions';
 

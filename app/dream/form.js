@@ -1,4 +1,4 @@
-import EditorScreen from '../../src/components/common/EditorScreen';
+import EditorScreen from '../../src/components/common/form/EditorScreen';
 import DreamForm from '../../src/components/dreams/DreamForm';
 import { readDream } from '../../src/services/dreams';
 

@@ -1,5 +1,5 @@
-import EditorScreen from '../../src/components/common/EditorScreen';
 import EventForm from '../../src/components/calendar/EventForm';
+import EditorScreen from '../../src/components/common/form/EditorScreen';
 import useDayParam from '../../src/hooks/useDayParam';
 import { readEvent } from '../../src/services/events';
 

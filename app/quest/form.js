@@ -1,4 +1,4 @@
-import EditorScreen from '../../src/components/common/EditorScreen';
+import EditorScreen from '../../src/components/common/form/EditorScreen';
 import QuestForm from '../../src/components/quests/QuestForm';
 import { readQuest } from '../../src/services/quests';
 

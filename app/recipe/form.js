@@ -1,4 +1,4 @@
-import EditorScreen from '../../src/components/common/EditorScreen';
+import EditorScreen from '../../src/components/common/form/EditorScreen';
 import RecipeForm from '../../src/components/menu/RecipeForm';
 import { readRecipe } from '../../src/services/recipes';
 

@@ -1,4 +1,4 @@
-import EditorScreen from '../../src/components/common/EditorScreen';
+import EditorScreen from '../../src/components/common/form/EditorScreen';
 import TaskForm from '../../src/components/tasks/TaskForm';
 import useDayParam from '../../src/hooks/useDayParam';
 import { readTask } from '../../src/services/tasks';

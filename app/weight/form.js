@@ -1,4 +1,4 @@
-import EditorScreen from '../../src/components/common/EditorScreen';
+import EditorScreen from '../../src/components/common/form/EditorScreen';
 import WeightForm from '../../src/components/dashboard/WeightForm';
 import { readWeight } from '../../src/services/weights';
 

@@ -1,4 +1,4 @@
-import EditorScreen from '../../src/components/common/EditorScreen';
+import EditorScreen from '../../src/components/common/form/EditorScreen';
 import WorkoutForm from '../../src/components/sport/WorkoutForm';
 import { readWorkout } from '../../src/services/workouts';
 

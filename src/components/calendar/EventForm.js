@@ -7,12 +7,12 @@ import { readMoment } from '../../store/moment';
 import { usePhoneCalendar } from '../../store/phoneCalendar';
 import { HOUR_MS, minutesOf, mondayOf, timeOfHour } from '../../utils/days';
 import { ALL_DAY_START, endAfter, toClockTimes } from '../../utils/rules/eventTimes';
-import ChoiceField from '../common/ChoiceField';
 import DeleteButton from '../common/DeleteButton';
-import Form from '../common/Form';
+import ChoiceField from '../common/form/ChoiceField';
+import Form from '../common/form/Form';
+import tellWhereSaved from '../common/form/tellWhereSaved';
+import TextField from '../common/form/TextField';
 import Notice from '../common/Notice';
-import tellWhereSaved from '../common/tellWhereSaved';
-import TextField from '../common/TextField';
 import ReminderField from '../reminders/ReminderField';
 import EventTimesFields from './EventTimesFields';
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { clockLength, endAfter } from '../../utils/rules/eventTimes';
 import { RECURRENCES } from '../../utils/rules/recurrence';
-import ChoiceField from '../common/ChoiceField';
-import DateTimeField from '../common/DateTimeField';
-import SwitchRow from '../common/SwitchRow';
+import ChoiceField from '../common/form/ChoiceField';
+import DateTimeField from '../common/form/DateTimeField';
+import SwitchRow from '../common/form/SwitchRow';
 
 export default function EventTimesFields({ form }) {
   const { t } = useLocale();

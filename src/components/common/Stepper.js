@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { readMoment } from '../../store/moment';
+import openPicker from './form/openPicker';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import openPicker from './openPicker';
 import Pill from './Pill';
 import Text from './Text';
 import Touchable from './Touchable';

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import Section from '../common/Section';
-import WeekPicker from '../common/WeekPicker';
+import WeekPicker from '../common/week/WeekPicker';
 import BalanceChart from './BalanceChart';
 import TodayCalories from './TodayCalories';
 import WeekAverages from './WeekAverages';

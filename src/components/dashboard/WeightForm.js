@@ -2,9 +2,9 @@ import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
 import { saveWeight } from '../../services/weights';
-import DateTimeField from '../common/DateTimeField';
-import Form from '../common/Form';
-import NumberField from '../common/NumberField';
+import DateTimeField from '../common/form/DateTimeField';
+import Form from '../common/form/Form';
+import NumberField from '../common/form/NumberField';
 
 export default function WeightForm({ entry }) {
   const { t, format } = useLocale();

@@ -8,11 +8,11 @@ import { linkLabel } from '../../utils/rules/dreams';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import DeleteButton from '../common/DeleteButton';
+import SwitchRow from '../common/form/SwitchRow';
 import Icon from '../common/Icon';
 import LeadCard from '../common/LeadCard';
 import Pill from '../common/Pill';
 import Section from '../common/Section';
-import SwitchRow from '../common/SwitchRow';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 

@@ -2,10 +2,10 @@ import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { saveDream } from '../../services/dreams';
 import { HORIZONS, MAX_LINKS } from '../../utils/rules/dreams';
-import ChoiceField from '../common/ChoiceField';
-import Form from '../common/Form';
-import RowsField from '../common/RowsField';
-import TextField from '../common/TextField';
+import ChoiceField from '../common/form/ChoiceField';
+import Form from '../common/form/Form';
+import RowsField from '../common/form/RowsField';
+import TextField from '../common/form/TextField';
 
 const BLANK_DREAM = { title: '', horizon: 'short', note: '', links: [] };
 const BLANK_LINK = { label: '', url: '' };

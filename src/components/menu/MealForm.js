@@ -2,9 +2,9 @@ import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
 import { planMeal } from '../../services/meals';
-import NumberField from '../common/NumberField';
-import SlotForm from '../common/SlotForm';
-import SwitchRow from '../common/SwitchRow';
+import NumberField from '../common/form/NumberField';
+import SwitchRow from '../common/form/SwitchRow';
+import SlotForm from '../common/week/SlotForm';
 import recipeCatalogue from './recipeCatalogue';
 
 export default function MealForm({ cell, defaultPeople, onClear }) {

@@ -4,8 +4,8 @@ import useLocale from '../../hooks/useLocale';
 import { clearMeal } from '../../services/meals';
 import { MEAL_SLOTS } from '../../utils/rules/calories';
 import Button from '../common/Button';
-import SlotGrid from '../common/SlotGrid';
-import WeekPicker from '../common/WeekPicker';
+import SlotGrid from '../common/week/SlotGrid';
+import WeekPicker from '../common/week/WeekPicker';
 import MealForm from './MealForm';
 
 export default function MenuWeek({ monday, meals, defaultPeople, week }) {

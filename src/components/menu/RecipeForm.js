@@ -3,11 +3,11 @@ import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { saveRecipe } from '../../services/recipes';
 import { MAX_INGREDIENTS, UNITS } from '../../utils/rules/shopping';
-import ChoiceField from '../common/ChoiceField';
-import Form from '../common/Form';
-import NumberField from '../common/NumberField';
-import RowsField from '../common/RowsField';
-import TextField from '../common/TextField';
+import ChoiceField from '../common/form/ChoiceField';
+import Form from '../common/form/Form';
+import NumberField from '../common/form/NumberField';
+import RowsField from '../common/form/RowsField';
+import TextField from '../common/form/TextField';
 
 const BLANK_RECIPE = { name: '', baseServings: '2', kcalPerServing: '', ingredients: [] };
 const BLANK_INGREDIENT = { name: '', quantity: '', unit: 'g' };

@@ -4,7 +4,7 @@ import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
 import { finishOnboarding } from '../../services/lifecycle';
 import Button from '../common/Button';
-import FormBody from '../common/FormBody';
+import FormBody from '../common/form/FormBody';
 import Icon from '../common/Icon';
 import LeadCard from '../common/LeadCard';
 import Text from '../common/Text';

@@ -2,10 +2,10 @@ import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { deleteQuest, saveQuest } from '../../services/quests';
 import { DIFFICULTIES, QUEST_XP } from '../../utils/rules/xp';
-import ChoiceField from '../common/ChoiceField';
 import DeleteButton from '../common/DeleteButton';
-import Form from '../common/Form';
-import TextField from '../common/TextField';
+import ChoiceField from '../common/form/ChoiceField';
+import Form from '../common/form/Form';
+import TextField from '../common/form/TextField';
 
 const BLANK_QUEST = { title: '', difficulty: 'easy', description: '' };
 

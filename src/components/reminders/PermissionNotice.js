@@ -1,8 +1,8 @@
 import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
 import { allowReminders } from '../../services/reminders/engine';
-import { useReminderStatus } from '../../store/reminderStatus';
 import { IS_BROWSER, openPhoneSettings } from '../../services/system';
+import { useReminderStatus } from '../../store/reminderStatus';
 import Notice from '../common/Notice';
 
 /** Says that reminders cannot ring, and leads to where that is changed. Nothing when they can. */

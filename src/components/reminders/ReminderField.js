@@ -6,9 +6,9 @@ import { useReminderStatus } from '../../store/reminderStatus';
 import { isDay, isTime } from '../../utils/days';
 import { REMINDER_OFFSETS, ringInstant } from '../../utils/rules/reminders';
 import { instantAt } from '../../utils/zones';
-import ChoiceField from '../common/ChoiceField';
-import PermissionNotice from './PermissionNotice';
+import ChoiceField from '../common/form/ChoiceField';
 import { describeInstant } from './describeInstant';
+import PermissionNotice from './PermissionNotice';
 
 /** The choice of offset, and what will come of it. `startsOn` is { day, time }, or null where `hint` says it. */
 export default function ReminderField({ setting, startsOn, hint, isLocked, value, onChange }) {

@@ -1,6 +1,6 @@
 import useLocale from '../../hooks/useLocale';
 import { IS_BROWSER } from '../../services/system';
-import SwitchRow from '../common/SwitchRow';
+import SwitchRow from '../common/form/SwitchRow';
 
 export default function CalendarSyncSwitch(props) {
   const { t } = useLocale();

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { GOAL_TYPES } from '../../utils/rules/weight';
-import ChoiceField from '../common/ChoiceField';
-import NumberField from '../common/NumberField';
+import ChoiceField from '../common/form/ChoiceField';
+import NumberField from '../common/form/NumberField';
 
 export default function GoalFields({ form }) {
   const { t } = useLocale();

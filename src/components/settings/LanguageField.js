@@ -2,7 +2,7 @@ import useLocale from '../../hooks/useLocale';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { attempt } from '../../services/failures';
 import { chooseLanguage } from '../../store/preferences';
-import ChoiceField from '../common/ChoiceField';
+import ChoiceField from '../common/form/ChoiceField';
 
 export default function LanguageField() {
   const { t, language } = useLocale();

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
-import { IS_BROWSER } from '../../services/system';
 import { attempt } from '../../services/failures';
 import { changeProfile } from '../../services/profile';
 import { sendTestReminder } from '../../services/reminders/engine';
+import { IS_BROWSER } from '../../services/system';
 import { useMoment } from '../../store/moment';
 import { useReminderStatus } from '../../store/reminderStatus';
 import { postToast } from '../../store/toasts';
 import Button from '../common/Button';
+import SwitchRow from '../common/form/SwitchRow';
 import Section from '../common/Section';
-import SwitchRow from '../common/SwitchRow';
 import Text from '../common/Text';
 import { describeInstant } from '../reminders/describeInstant';
 import PermissionNotice from '../reminders/PermissionNotice';

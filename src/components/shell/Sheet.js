@@ -5,7 +5,7 @@ import { animate, useAnimatedValue } from '../../hooks/useAnimation';
 import useLocale from '../../hooks/useLocale';
 import { closeSheet } from '../../store/overlays';
 import { useToasts } from '../../store/toasts';
-import Field from '../common/Field';
+import Field from '../common/form/Field';
 import IconButton from '../common/IconButton';
 import { KeyboardAvoidingView } from '../common/keyboard';
 import Text from '../common/Text';

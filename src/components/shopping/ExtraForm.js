@@ -3,8 +3,8 @@ import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { addExtra } from '../../services/shopping';
 import Button from '../common/Button';
-import NumberField from '../common/NumberField';
-import TextField from '../common/TextField';
+import NumberField from '../common/form/NumberField';
+import TextField from '../common/form/TextField';
 
 const BLANK_EXTRA = { name: '', quantity: '' };
 

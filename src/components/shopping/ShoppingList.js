@@ -10,7 +10,7 @@ import EmptyState from '../common/EmptyState';
 import List from '../common/List';
 import Loaded from '../common/Loaded';
 import SegmentTabs from '../common/SegmentTabs';
-import WeekPicker from '../common/WeekPicker';
+import WeekPicker from '../common/week/WeekPicker';
 import ExtraForm from './ExtraForm';
 import ShoppingRow from './ShoppingRow';
 

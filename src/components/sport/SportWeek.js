@@ -6,11 +6,11 @@ import { clearSession, planSession, toggleSessionDone } from '../../services/ses
 import { SPORT_SLOTS } from '../../utils/rules/calories';
 import Button from '../common/Button';
 import CheckMark from '../common/CheckMark';
-import SlotForm from '../common/SlotForm';
-import SlotGrid from '../common/SlotGrid';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import WeekPicker from '../common/WeekPicker';
+import SlotForm from '../common/week/SlotForm';
+import SlotGrid from '../common/week/SlotGrid';
+import WeekPicker from '../common/week/WeekPicker';
 import workoutCatalogue from './workoutCatalogue';
 
 function SessionForm({ cell, onClear }) {

@@ -3,11 +3,11 @@ import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { saveWorkout } from '../../services/workouts';
 import { INTENSITIES, MAX_EXERCISES } from '../../utils/rules/calories';
-import ChoiceField from '../common/ChoiceField';
-import Form from '../common/Form';
-import NumberField from '../common/NumberField';
-import RowsField from '../common/RowsField';
-import TextField from '../common/TextField';
+import ChoiceField from '../common/form/ChoiceField';
+import Form from '../common/form/Form';
+import NumberField from '../common/form/NumberField';
+import RowsField from '../common/form/RowsField';
+import TextField from '../common/form/TextField';
 
 const BLANK_WORKOUT = { name: '', durationMin: '30', intensity: 'medium', exercises: [] };
 const BLANK_EXERCISE = { name: '', sets: '', reps: '', seconds: '' };

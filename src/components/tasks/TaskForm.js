@@ -9,10 +9,10 @@ import { addDays } from '../../utils/days';
 import { capitalize } from '../../utils/text';
 import Button from '../common/Button';
 import Chip from '../common/Chip';
-import DateTimeField from '../common/DateTimeField';
-import Form from '../common/Form';
-import tellWhereSaved from '../common/tellWhereSaved';
-import TextField from '../common/TextField';
+import DateTimeField from '../common/form/DateTimeField';
+import Form from '../common/form/Form';
+import tellWhereSaved from '../common/form/tellWhereSaved';
+import TextField from '../common/form/TextField';
 import ReminderField from '../reminders/ReminderField';
 
 const blankTask = (date) => ({ title: '', date, time: '', reminderMin: null });

@@ -1,7 +1,7 @@
-import showScreen from '../../hooks/showScreen';
-import { readMoment } from '../../store/moment';
-import { currentLocale } from '../../store/preferences';
-import { postToast } from '../../store/toasts';
+import showScreen from '../../../hooks/showScreen';
+import { readMoment } from '../../../store/moment';
+import { currentLocale } from '../../../store/preferences';
+import { postToast } from '../../../store/toasts';
 
 /** For something saved out of sight: a toast names its day, `params.date`, and leads there. */
 export default function tellWhereSaved(pathname, params) {

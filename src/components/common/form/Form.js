@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import useLeaveGuard from '../../hooks/useLeaveGuard';
-import useLocale from '../../hooks/useLocale';
-import Button from './Button';
+import useLeaveGuard from '../../../hooks/useLeaveGuard';
+import useLocale from '../../../hooks/useLocale';
+import Button from '../Button';
 import FormBody from './FormBody';
 
 /** A screen's `useForm` with its Save button, which saves and goes back unless `onSave` does otherwise. */

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import useLocale from '../../hooks/useLocale';
-import { dayOfMonth } from '../../utils/days';
-import Text from './Text';
+import useLocale from '../../../hooks/useLocale';
+import { dayOfMonth } from '../../../utils/days';
+import Text from '../Text';
 
 /** A day's short name and number, at the head of its row or column. */
 export default function DayBadge({ date, isToday, className }) {

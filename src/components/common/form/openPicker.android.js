@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { reportFailure } from '../../services/failures';
-import { currentLocale } from '../../store/preferences';
+import { reportFailure } from '../../../services/failures';
+import { currentLocale } from '../../../store/preferences';
 import { fromPickerDate, PICKER_ZONE, toPickerDate } from './pickerValue';
 
 const MONDAY = 1;

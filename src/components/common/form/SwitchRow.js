@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Text from './Text';
-import Touchable from './Touchable';
+import Text from '../Text';
+import Touchable from '../Touchable';
 
 /** The whole row is the switch, which gives it a thumb-sized target on every platform. */
 export default function SwitchRow({ label, hint, value, onChange, disabled = false }) {

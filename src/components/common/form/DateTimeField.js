@@ -1,10 +1,10 @@
 import { Keyboard } from 'react-native';
-import useLocale from '../../hooks/useLocale';
-import useToday from '../../hooks/useToday';
+import useLocale from '../../../hooks/useLocale';
+import useToday from '../../../hooks/useToday';
+import Text from '../Text';
+import Touchable from '../Touchable';
 import Field, { inputFrame } from './Field';
 import openPicker from './openPicker';
-import Text from './Text';
-import Touchable from './Touchable';
 
 /** `mode` is 'date', for a YYYY-MM-DD value, or 'time', for HH:mm. No value is ''. */
 export default function DateTimeField({ mode, value, onChange, ...field }) {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Chip from './Chip';
+import Chip from '../Chip';
 import Field from './Field';
 
 /** One of `options`, as chips. `titleOf(option)` words each; `isLocked` disables all but the chosen one. */

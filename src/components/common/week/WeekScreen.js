@@ -1,9 +1,9 @@
-import useChosenWeek from '../../hooks/useChosenWeek';
-import useLiveQuery from '../../hooks/useLiveQuery';
-import useLocale from '../../hooks/useLocale';
-import { useMoment } from '../../store/moment';
-import Loaded from './Loaded';
-import Screen from './Screen';
+import useChosenWeek from '../../../hooks/useChosenWeek';
+import useLiveQuery from '../../../hooks/useLiveQuery';
+import useLocale from '../../../hooks/useLocale';
+import { useMoment } from '../../../store/moment';
+import Loaded from '../Loaded';
+import Screen from '../Screen';
 
 /** A tab about one week. `query(monday, { today, zone })` loads it, and `Content` draws the reply. */
 export default function WeekScreen({ tab, query, Content }) {

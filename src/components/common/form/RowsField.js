@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { View } from 'react-native';
-import useLocale from '../../hooks/useLocale';
-import Button from './Button';
-import Card from './Card';
+import useLocale from '../../../hooks/useLocale';
+import Button from '../Button';
+import Card from '../Card';
+import IconButton from '../IconButton';
+import Text from '../Text';
 import Field from './Field';
-import IconButton from './IconButton';
-import Text from './Text';
 
 /**
  * A form's list of rows, such as links or ingredients, worded by the strings under `scope`.

@@ -1,8 +1,8 @@
-import useLocale from '../../hooks/useLocale';
-import useToday from '../../hooks/useToday';
-import { mondayOf, sundayOf } from '../../utils/days';
-import Card from './Card';
-import Stepper from './Stepper';
+import useLocale from '../../../hooks/useLocale';
+import useToday from '../../../hooks/useToday';
+import { mondayOf, sundayOf } from '../../../utils/days';
+import Card from '../Card';
+import Stepper from '../Stepper';
 
 /** Names the week of `monday`, which is the one on screen, and steers `week`, from `useChosenWeek`. */
 export default function WeekPicker({ monday, week }) {

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import useLocale from '../../hooks/useLocale';
-import { closeSheet, openSheet } from '../../store/overlays';
-import { isDay } from '../../utils/days';
-import Button from './Button';
+import useLocale from '../../../hooks/useLocale';
+import { closeSheet, openSheet } from '../../../store/overlays';
+import { isDay } from '../../../utils/days';
+import Button from '../Button';
 import DateTimeField from './DateTimeField';
 
 function DayPicker({ value, onPick }) {

@@ -1,7 +1,7 @@
 import { use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import Text from '../Text';
 import { RevealContext } from './FormBody';
-import Text from './Text';
 
 export const inputFrame = (error) =>
   `min-h-14 rounded-field border bg-surface px-4 ${error ? 'border-danger' : 'border-edge'}`;

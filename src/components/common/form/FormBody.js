@@ -1,7 +1,7 @@
 import { createContext, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../keyboard';
 
 const FOOTER_CLEARANCE = 110;
 const ROOM_ABOVE_FIELD = 100;

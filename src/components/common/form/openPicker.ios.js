@@ -1,10 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { View } from 'react-native';
-import useColors from '../../hooks/useColors';
-import useLocale from '../../hooks/useLocale';
-import { closeSheet, openSheet } from '../../store/overlays';
-import Button from './Button';
+import useColors from '../../../hooks/useColors';
+import useLocale from '../../../hooks/useLocale';
+import { closeSheet, openSheet } from '../../../store/overlays';
+import Button from '../Button';
 import { fromPickerDate, PICKER_ZONE, toPickerDate } from './pickerValue';
 
 function Picker({ mode, value, onPick }) {

@@ -1,15 +1,15 @@
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import useLocale from '../../hooks/useLocale';
-import useToday from '../../hooks/useToday';
-import { openSheet } from '../../store/overlays';
-import { weekFrom } from '../../utils/days';
+import useLocale from '../../../hooks/useLocale';
+import useToday from '../../../hooks/useToday';
+import { openSheet } from '../../../store/overlays';
+import { weekFrom } from '../../../utils/days';
+import { longPress } from '../gestures';
+import Icon from '../Icon';
+import Text from '../Text';
+import Touchable from '../Touchable';
 import confirmClear from './confirmClear';
 import DayBadge from './DayBadge';
-import { longPress } from './gestures';
-import Icon from './Icon';
-import Text from './Text';
-import Touchable from './Touchable';
 
 function EmptyCell({ cell, onOpen }) {
   return (

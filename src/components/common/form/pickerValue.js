@@ -1,6 +1,6 @@
 // The phone's pickers run in UTC, so a picked day or clock time never passes through a zone.
-import { readMoment } from '../../store/moment';
-import { asUtcDate, fromUtcDate, minutesOf, timeOfHour } from '../../utils/days';
+import { readMoment } from '../../../store/moment';
+import { asUtcDate, fromUtcDate, minutesOf, timeOfHour } from '../../../utils/days';
 
 export const PICKER_ZONE = 'UTC';
 

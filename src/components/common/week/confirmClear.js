@@ -1,6 +1,6 @@
-import { attempt } from '../../services/failures';
-import { askToConfirm, closeSheet } from '../../store/overlays';
-import { currentLocale } from '../../store/preferences';
+import { attempt } from '../../../services/failures';
+import { askToConfirm, closeSheet } from '../../../store/overlays';
+import { currentLocale } from '../../../store/preferences';
 
 export default async function confirmClear(cell, onClear) {
   const { t } = currentLocale();

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import openForm from '../../hooks/openForm';
-import useLocale from '../../hooks/useLocale';
-import usePagedQuery from '../../hooks/usePagedQuery';
-import { closeSheet } from '../../store/overlays';
-import Button from './Button';
-import EmptyState from './EmptyState';
-import Field from './Field';
-import Icon from './Icon';
-import Loaded from './Loaded';
-import Text from './Text';
-import TextField from './TextField';
-import Touchable from './Touchable';
+import openForm from '../../../hooks/openForm';
+import useLocale from '../../../hooks/useLocale';
+import usePagedQuery from '../../../hooks/usePagedQuery';
+import { closeSheet } from '../../../store/overlays';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import Field from '../form/Field';
+import TextField from '../form/TextField';
+import Icon from '../Icon';
+import Loaded from '../Loaded';
+import Text from '../Text';
+import Touchable from '../Touchable';
 
 const SEARCH_FROM = 8;
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import useLiveQuery from '../../hooks/useLiveQuery';
-import useLocale from '../../hooks/useLocale';
-import Loaded from './Loaded';
-import Screen from './Screen';
+import useLiveQuery from '../../../hooks/useLiveQuery';
+import useLocale from '../../../hooks/useLocale';
+import Loaded from '../Loaded';
+import Screen from '../Screen';
 
 function StoredRecord({ query, id, children }) {
   return <Loaded result={useLiveQuery(query, id)}>{children}</Loaded>;

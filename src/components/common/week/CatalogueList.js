@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import openForm from '../../hooks/openForm';
-import useLocale from '../../hooks/useLocale';
-import usePagedQuery from '../../hooks/usePagedQuery';
-import { attempt } from '../../services/failures';
-import AddButton from './AddButton';
-import confirmDelete from './confirmDelete';
-import EmptyState from './EmptyState';
-import List from './List';
-import Loaded from './Loaded';
-import RecordRow from './RecordRow';
-import Screen from './Screen';
-import TextField from './TextField';
+import openForm from '../../../hooks/openForm';
+import useLocale from '../../../hooks/useLocale';
+import usePagedQuery from '../../../hooks/usePagedQuery';
+import { attempt } from '../../../services/failures';
+import AddButton from '../AddButton';
+import confirmDelete from '../confirmDelete';
+import EmptyState from '../EmptyState';
+import TextField from '../form/TextField';
+import List from '../List';
+import Loaded from '../Loaded';
+import RecordRow from '../RecordRow';
+import Screen from '../Screen';
 
 /**
  * The screen that lists recipes or workouts. A `catalogue` is
