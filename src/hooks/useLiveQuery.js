@@ -16,7 +16,9 @@ export default function useLiveQuery(query, ...args) {
   useFocusEffect(
     useCallback(() => {
       let latest = null;
+      let frame = null;
       function load() {
+        frame = null;
         const reply = query(...JSON.parse(request).args);
         latest = reply;
         reply.then(
@@ -30,9 +32,13 @@ export default function useLiveQuery(query, ...args) {
         );
       }
       load();
-      const stop = onChange(query.topics, load);
+      // Waiting for a frame lets a tick paint first, and a burst of writes share one read.
+      const stop = onChange(query.topics, () => {
+        frame = frame ?? requestAnimationFrame(load);
+      });
       return () => {
         latest = null;
+        cancelAnimationFrame(frame);
         stop();
       };
     }, [query, request]),

@@ -23,7 +23,7 @@ export default function Leftovers() {
 
   function keepAndToggle(task) {
     setTickedIds((ids) => (ids.includes(task.id) ? ids : [...ids, task.id]));
-    return toggle(task);
+    toggle(task);
   }
 
   const moveAll = (

@@ -1,9 +1,10 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
 import { useMoment } from '../../store/moment';
 import { openSheet } from '../../store/overlays';
+import { useIsDone } from '../../store/savedTicks';
 import { isLate } from '../../utils/rules/tasks';
 import { capitalize } from '../../utils/text';
 import Card from '../common/Card';
@@ -19,9 +20,7 @@ import TaskOptions from './TaskOptions';
 function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = toggle }) {
   const { t, format } = useLocale();
   const today = useToday();
-  // A saved tick shows at once, without waiting for the whole day to be read again.
-  const [saved, setSaved] = useState(null);
-  const isDone = (saved?.task === task ? saved.done : null) ?? task.done;
+  const isDone = useIsDone(task);
   // Judged as if unticked, so that a late task keeps the room for its pill, and its height, once ticked.
   const isPastDue = useMoment(
     (moment) => !isLeftover && isLate({ ...task, done: false }, moment.today, moment.time),
@@ -45,7 +44,7 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
           title={task.title}
           label={[task.title, when, reminder, late].filter(Boolean).join(', ')}
           isChecked={isDone}
-          onPress={async () => setSaved({ task, done: await onToggle(task) })}
+          onPress={() => onToggle(task)}
           onLongPress={showOptions}
           className="flex-1 self-stretch pl-4"
         >

@@ -10,6 +10,7 @@ import {
 } from '../../services/tasks';
 import { readMoment } from '../../store/moment';
 import { currentLocale } from '../../store/preferences';
+import { noteSavedTick } from '../../store/savedTicks';
 import { postToast, useToasts } from '../../store/toasts';
 
 function describe(changes) {
@@ -51,12 +52,11 @@ export const move = (task, day) => withUndo(moveTask(task.id, day));
 
 export const moveAllToToday = () => withUndo(moveLeftoversToToday(readMoment().today));
 
-/** Resolves to whether the task is now done, or to nothing if the tick was not saved. */
 export const toggle = (task) =>
   attempt(
     toggleTask(task.id).then((done) => {
+      noteSavedTick(task, done);
       // A phone that cannot vibrate has still saved the tick, so this is only logged.
       impactAsync(ImpactFeedbackStyle.Light).catch(console.error);
-      return done;
     }),
   );
