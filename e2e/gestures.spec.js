@@ -52,7 +52,7 @@ test('a long press opens the options without ticking', async ({ app, page }) => 
 
 test('swipes change the week on the strip and on the calendar', async ({ app }) => {
   await app.swipe(app.get('button', 'Thursday 7 January'), -120);
-  await expect(app.get('button', 'Choose date, Wednesday, 13 January 2027')).toBeVisible();
+  await expect(app.get('button', /^Choose date, Wednesday,? 13 January 2027/)).toBeVisible();
 
   await app.press('Calendar', 'tab');
   await app.swipe(app.get('group', 'Hours of the week'), 120);
@@ -102,5 +102,5 @@ test('the date picker goes to a picked day, and the address keeps it', async ({ 
   await app.field('Date').fill('2028-02-29');
   await expect(page).toHaveURL(/date=2028-02-29/);
   await page.reload();
-  await expect(app.get('button', 'Choose date, Tuesday, 29 February 2028')).toBeVisible();
+  await expect(app.get('button', /^Choose date, Tuesday,? 29 February 2028/)).toBeVisible();
 });
