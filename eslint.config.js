@@ -46,6 +46,7 @@ module.exports = defineConfig([
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'no-empty': 'error',
       eqeqeq: 'error',
+      curly: ['error', 'multi-line'],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/named': 'error',
       'import/order': [

@@ -102,8 +102,9 @@ test('acceptance 7: deleting a workout asks, then empties both slots', async ({ 
   await expect(page.getByRole('dialog')).toContainText('2 slots');
   await app.press('Delete');
   await app.press('Back');
-  for (const slot of ['Monday morning', 'Friday evening'])
+  for (const slot of ['Monday morning', 'Friday evening']) {
     await expect(app.get('button', slot)).toHaveAccessibleName(slot);
+  }
 });
 
 test('acceptance 8: 1800 kcal eaten and 300 burned against 2000 is −500', async ({ app }) => {

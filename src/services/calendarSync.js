@@ -40,8 +40,9 @@ async function followOwnEvents(phoneEvents, firstDay) {
     }
     const listed = phoneEvents.filter(({ id }) => id === found.id);
     const fields = followPhone(copy, found, listed);
-    if (Object.entries(fields).some(([key, value]) => copy[key] !== value))
+    if (Object.entries(fields).some(([key, value]) => copy[key] !== value)) {
       changed.push({ id: copy.id, fields });
+    }
   }
   if (goneIds.length + changed.length === 0) return;
 

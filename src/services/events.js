@@ -41,21 +41,26 @@ async function changeEvent(id, calendarId, change) {
   const touchedPhone = await inCalendarTurn(async () => {
     const before = id ? await readEvent(id) : null;
     const touchesPhone = Boolean(calendarId ?? before?.deviceEventId);
-    if (touchesPhone && (await connectionStatus()) !== 'connected')
+    if (touchesPhone && (await connectionStatus()) !== 'connected') {
       throw new ExplainedError('failures.phoneOff');
+    }
     await change(before);
     return touchesPhone;
   });
   if (touchedPhone) await syncCalendar();
 }
 
+// Times are edited as a whole, so one of their fields stands for all.
+const changesTimes = (edits) => 'allDay' in edits;
+
 // The phone is called last inside the transaction, so that its failure undoes the app's side.
 const updateInPlace = (event, edits) =>
   write(['events'], async (db) => {
     await db.update('events', event.id, { reminderMin: event.reminderMin, ...edits });
     const schedule = changesTimes(edits) ? event : null;
-    if (edits.title || schedule)
+    if (edits.title || schedule) {
       await onPhone(DeviceCalendar.update(event.deviceEventId, { title: edits.title, schedule }));
+    }
   });
 
 // The old event on the phone goes last, so that no failure on the way can lose it.
@@ -70,11 +75,10 @@ async function saveAnew({ id, ...event }, before) {
     if (deviceEventId) await onPhone(DeviceCalendar.remove(deviceEventId));
     throw error;
   }
-  if (before?.deviceEventId)
+  if (before?.deviceEventId) {
     await attempt(DeviceCalendar.remove(before.deviceEventId), 'failures.phoneLeftover');
+  }
 }
-
-const changesTimes = (edits) => 'allDay' in edits;
 
 /** What the person changed in the form. Untouched times keep their zone, even when seen from another. */
 function editsOf({ times, ...fields }, opened) {
@@ -97,8 +101,9 @@ export async function saveEvent(draft, opened) {
     );
 
     if (!isSameKind || changesTimes(edits)) {
-      if ([before?.recurrence, event.recurrence].includes('custom'))
+      if ([before?.recurrence, event.recurrence].includes('custom')) {
         throw new ExplainedError('failures.phoneRule');
+      }
       if (event.deviceCalendarId && !DeviceCalendar.canHold(event)) {
         throw new InvalidDraftError({ deviceCalendarId: { key: 'phoneCannotHold' } });
       }

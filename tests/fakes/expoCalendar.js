@@ -96,8 +96,9 @@ function occurrences(event, until) {
 function checkWrite({ startDate, endDate, timeZone, allDay, recurrenceRule }) {
   if (timeZone && !DateTime.now().setZone(timeZone).isValid) throw new Error(`Invalid time zone ${timeZone}`);
   if (!IS_ANDROID) return;
-  if ([startDate, endDate].some((date) => date && !/\.\d{3}Z$/.test(date)))
+  if ([startDate, endDate].some((date) => date && !/\.\d{3}Z$/.test(date))) {
     throw new Error('Unparseable date');
+  }
   if (allDay && recurrenceRule) throw new Error('NumberFormatException');
   if (allDay && startDate && timeZone !== 'UTC') throw new Error('An all-day event must be in UTC');
 }
@@ -141,10 +142,12 @@ export async function updateEventAsync(id, details, { futureEvents } = {}) {
   checkWrite(details);
   if (IS_ANDROID && !agenda.events.has(id)) return;
   const event = existing(id);
-  if (IS_ANDROID && event.recurrenceRule && details.startDate && !details.recurrenceRule)
+  if (IS_ANDROID && event.recurrenceRule && details.startDate && !details.recurrenceRule) {
     throw new Error('DTEND and DURATION');
-  if (!IS_ANDROID && event.recurrenceRule && !futureEvents)
+  }
+  if (!IS_ANDROID && event.recurrenceRule && !futureEvents) {
     throw new Error('Only the first occurrence would change');
+  }
   const wiped = IS_ANDROID
     ? { alarms: [], timeZone: phone.zone }
     : { title: '', notes: '', location: '', alarms: [], allDay: false };

@@ -49,8 +49,9 @@ test('past meals count as eaten; empty and future days stay out of the chart and
     [MONDAY, 'lunch'],
     [MONDAY, 'dinner'],
     ['2027-01-08', 'lunch'],
-  ])
+  ]) {
     await storeMeal(date, slot, recipe);
+  }
   for (const title of 'ABC') await storeTask(title, { date: MONDAY });
   disk.exec('UPDATE tasks SET done = 1, doneAt = 1');
   await launch({ url: '/dashboard' });

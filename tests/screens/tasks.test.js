@@ -314,8 +314,9 @@ describe('leftovers', () => {
 describe('the ring', () => {
   test('the streak skips empty days and waits for today', async () => {
     await openDatabase();
-    for (const date of ['2026-12-28', '2026-12-30', '2027-01-02', '2027-01-05', '2027-01-06'])
+    for (const date of ['2026-12-28', '2026-12-30', '2027-01-02', '2027-01-05', '2027-01-06']) {
       await storeTask(date, { date });
+    }
     markDone("date BETWEEN '2026-12-30' AND '2027-01-05'");
     await launch();
     expect(screen.getByText('3-day streak')).toBeVisible();

@@ -41,8 +41,9 @@ afterEach(() => stop());
 
 test('of 200 reminders the nearest 60 are pending; a nearer one displaces the last; they top up', async () => {
   const titles = Array.from({ length: 200 }, (_, index) => `Task ${index}`);
-  for (const [index, title] of [...titles.entries()].toReversed())
+  for (const [index, title] of [...titles.entries()].toReversed()) {
     await storeReminder(title, addDays(TODAY, index + 1), '09:00');
+  }
   await settle();
   expect(await pendingTitles()).toEqual(titles.slice(0, 60));
 

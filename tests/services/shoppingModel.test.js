@@ -50,8 +50,9 @@ test('after any run of edits the list equals one computed from scratch, and extr
 
       for (const next of steps) {
         const { type, pick: index, date, slot } = next;
-        if (type === 'saveRecipe')
+        if (type === 'saveRecipe') {
           recipes[index] = { ...next, id: await storeRecipe('Recipe', next, recipes[index]?.id) };
+        }
         if (type === 'plan' && recipes[index]) {
           meals.set(date + slot, next);
           await storeMeal(date, slot, recipes[index].id, next.people);

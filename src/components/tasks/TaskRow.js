@@ -5,7 +5,7 @@ import useToday from '../../hooks/useToday';
 import { useMoment } from '../../store/moment';
 import { openSheet } from '../../store/overlays';
 import { useIsDone } from '../../store/savedTicks';
-import { isLate } from '../../utils/rules/tasks';
+import { isPastDue } from '../../utils/rules/tasks';
 import { capitalize } from '../../utils/text';
 import Card from '../common/Card';
 import CheckRow from '../common/CheckRow';
@@ -21,10 +21,8 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
   const { t, format } = useLocale();
   const today = useToday();
   const isDone = useIsDone(task);
-  // Judged as if unticked, so that a late task keeps the room for its pill, and its height, once ticked.
-  const isPastDue = useMoment(
-    (moment) => !isLeftover && isLate({ ...task, done: false }, moment.today, moment.time),
-  );
+  // A late task keeps the room for its pill once it is ticked, and so its height.
+  const hasLateRoom = useMoment((moment) => !isLeftover && isPastDue(task, moment.today, moment.time));
 
   const when = [
     isLeftover && capitalize(format.relativeDay(today, task.date)),
@@ -33,7 +31,7 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
     .filter(Boolean)
     .join(', ');
   const reminder = task.reminderMin !== null && t(`reminders.offsets.${task.reminderMin}`);
-  const late = isPastDue && !isDone && t('tasks.late');
+  const late = hasLateRoom && !isDone && t('tasks.late');
   const showOptions = () => openSheet(task.title, <TaskOptions task={task} />);
 
   return (
@@ -48,7 +46,7 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
           onLongPress={showOptions}
           className="flex-1 self-stretch pl-4"
         >
-          {(when !== '' || isPastDue) && (
+          {(when !== '' || hasLateRoom) && (
             <View className="min-h-5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
               {when !== '' && (
                 <Text variant="label" tone="muted">
@@ -56,7 +54,7 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
                 </Text>
               )}
               {reminder && <Pill icon="notifications" text={reminder} />}
-              {isPastDue && (
+              {hasLateRoom && (
                 <View className="min-h-5 min-w-20 items-start">
                   {late && <Pill tone="warm" text={late} />}
                   {when === '' && !late && <Pill tone="good" text={t('tasks.done')} />}

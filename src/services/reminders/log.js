@@ -47,8 +47,9 @@ export async function recordPass({ handedOver, rung, held, now }) {
       ...rung.map((reminder) => toEntry(reminder, 'rung')),
     ]);
     await db.run("DELETE FROM reminderLog WHERE state IN ('rung', 'answered') AND fireAt < ?", now - KEPT_MS);
-    for (const kind of new Set(changed.map((reminder) => reminder.kind)))
+    for (const kind of new Set(changed.map((reminder) => reminder.kind))) {
       await storeNotifIds(db, kind, changed);
+    }
   });
 }
 

@@ -51,8 +51,9 @@ const touches = ({ firstDay, lastDay }, from, to) => firstDay <= to && lastDay >
 
 function spanOn(event, day) {
   if (day === event.startDay) return event;
-  if (event.allDay)
+  if (event.allDay) {
     return { ...event, startDay: day, endDay: addDays(day, dayGap(event.startDay, event.endDay)) };
+  }
   const startsAt = instantAt(day, clockAt(event.startsAt, event.timeZone).time, event.timeZone);
   return { allDay: false, startsAt, endsAt: startsAt + event.endsAt - event.startsAt };
 }

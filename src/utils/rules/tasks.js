@@ -9,14 +9,13 @@ export function dayPercent({ doneCount, total }) {
 
 export const isFinished = ({ doneCount, total }) => total > 0 && doneCount === total;
 
-export function isLate(task, today, time) {
-  if (task.done) return false;
+export function isPastDue(task, today, time) {
   return task.date < today || (task.date === today && task.time !== null && task.time < time);
 }
 
 /** The first timed task still to come, from a day's tasks in display order. */
 export const nextTimedTask = (tasks, today, time) =>
-  tasks.find((task) => task.time !== null && !task.done && !isLate(task, today, time));
+  tasks.find((task) => task.time !== null && !task.done && !isPastDue(task, today, time));
 
 /** Tomorrow, or the day after its own for a task that is still ahead. */
 export const postponedDay = (task, today) => addDays(task.date > today ? task.date : today, 1);
