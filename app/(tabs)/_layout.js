@@ -4,7 +4,7 @@ import { enableScreens } from 'react-native-screens';
 import TabBar, { TAB_ICONS } from '../../src/components/shell/TabBar';
 import useReminders from '../../src/hooks/useReminders';
 import { startCalendarSync } from '../../src/services/calendarSync';
-import { IS_BROWSER } from '../../src/services/system';
+import { IS_BROWSER } from '../../src/utils/platform';
 
 // Hides the other tabs as on a phone; a browser would otherwise let them take the focus.
 if (IS_BROWSER) enableScreens();

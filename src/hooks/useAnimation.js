@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import { Animated, Easing } from 'react-native';
 import { useAccessibility } from '../store/accessibility';
+import { IS_BROWSER } from '../utils/platform';
 
 /** Eases an animated value to `toValue`, or jumps there when the system asks for less motion. */
 export function animate(value, toValue, { duration = 200, native = true, onEnd } = {}) {
@@ -8,7 +9,7 @@ export function animate(value, toValue, { duration = 200, native = true, onEnd }
     toValue,
     duration: useAccessibility.getState().reducesMotion ? 0 : duration,
     easing: Easing.out(Easing.cubic),
-    useNativeDriver: native && Platform.OS !== 'web',
+    useNativeDriver: native && !IS_BROWSER,
   });
   animation.start(onEnd);
   return animation.stop;

@@ -74,7 +74,7 @@ export default function useForm(initial, save) {
     submit,
     startOver,
     isChanged: JSON.stringify(draft) !== JSON.stringify(pristine),
-    /** For when the record is deleted: nothing is left to save or to ask about. */
+    /** For a record that is deleted or a draft that is discarded: nothing is left to save or to ask about. */
     finish: () => {
       phase.current = 'finished';
     },

@@ -1,8 +1,8 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
-import { IS_BROWSER } from '../services/system';
 import { askToConfirm } from '../store/overlays';
+import { IS_BROWSER } from '../utils/platform';
 import useLocale from './useLocale';
 
 /** The router does not ask before a browser's own Back or reload, so those are caught here. */

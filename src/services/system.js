@@ -1,9 +1,7 @@
 // Ways out of the app.
 import { openSettings, openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { IS_BROWSER } from '../utils/platform';
 import { attempt } from './failures';
-
-export const IS_BROWSER = Platform.OS === 'web';
 
 /** A browser has no such settings; do not offer this there. */
 export const openPhoneSettings = () => attempt(openSettings(), 'failures.general');

@@ -1,5 +1,6 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { IS_BROWSER } from '../utils/platform';
 
 export const useAccessibility = create(() => ({ reducesMotion: false, usesScreenReader: false }));
 
@@ -7,6 +8,6 @@ export async function refreshAccessibility() {
   useAccessibility.setState({
     reducesMotion: await AccessibilityInfo.isReduceMotionEnabled(),
     // A browser cannot tell, and always answers yes.
-    usesScreenReader: Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled()),
+    usesScreenReader: !IS_BROWSER && (await AccessibilityInfo.isScreenReaderEnabled()),
   });
 }

@@ -1,13 +1,13 @@
 // One connection and one queue: a transaction never sees another job's statements.
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Platform } from 'react-native';
+import { IS_BROWSER } from '../utils/platform';
 import { createQueue } from '../utils/queue';
 import { announce } from './changes';
 import { createConnection } from './connection';
 import { MIGRATIONS } from './migrations';
 
 // The browser's file system has no shared memory, and WAL does without it only under an exclusive lock.
-const LOCKING_MODE = Platform.OS === 'web' ? 'EXCLUSIVE' : 'NORMAL';
+const LOCKING_MODE = IS_BROWSER ? 'EXCLUSIVE' : 'NORMAL';
 
 const enqueue = createQueue();
 let db;

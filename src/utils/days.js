@@ -34,6 +34,8 @@ export const dayOfMonth = (day) => Number(day.slice(8));
 
 export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
+export const hourAfter = (time) => Math.floor(minutesOf(time) / 60) + 1;
+
 export const timeOfHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
 
 /** A Date that reads as this day and time in UTC, for formatters and pickers set to UTC. */

@@ -5,7 +5,7 @@ import useLocale from '../../hooks/useLocale';
 import { deleteEvent, saveEvent } from '../../services/events';
 import { readMoment } from '../../store/moment';
 import { usePhoneCalendar } from '../../store/phoneCalendar';
-import { HOUR_MS, minutesOf, mondayOf, timeOfHour } from '../../utils/days';
+import { HOUR_MS, hourAfter, mondayOf, timeOfHour } from '../../utils/days';
 import { ALL_DAY_START, endAfter, toClockTimes } from '../../utils/rules/eventTimes';
 import DeleteButton from '../common/DeleteButton';
 import ChoiceField from '../common/form/ChoiceField';
@@ -22,7 +22,7 @@ function toDraft(event, day) {
     const { title, recurrence, reminderMin, deviceCalendarId } = event;
     return { title, recurrence, reminderMin, deviceCalendarId, ...toClockTimes(event, zone) };
   }
-  const start = { startDate: day, startTime: timeOfHour(Math.min(22, Math.floor(minutesOf(time) / 60) + 1)) };
+  const start = { startDate: day, startTime: timeOfHour(Math.min(22, hourAfter(time))) };
   const choices = { title: '', recurrence: 'none', reminderMin: null, deviceCalendarId: null, allDay: false };
   return { ...choices, ...start, ...endAfter(start, HOUR_MS) };
 }

@@ -1,5 +1,5 @@
 import { Gesture } from 'react-native-gesture-handler';
-import { IS_BROWSER } from '../../services/system';
+import { IS_BROWSER } from '../../utils/platform';
 
 const CLICK_DELAY_MS = 300;
 

@@ -21,7 +21,7 @@ export default function MealForm({ cell, defaultPeople, onClear }) {
       form={form}
       choice={{ ...form.field('recipeId'), onChange: chooseRecipe }}
       catalogue={recipeCatalogue}
-      onClear={cell.plan && onClear}
+      onClear={onClear}
     >
       <NumberField label={t('menu.people')} {...form.field('people')} />
       {cell.date === today && <SwitchRow label={t('menu.eaten')} {...form.field('eaten')} />}

@@ -1,8 +1,9 @@
 import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
 import { allowReminders } from '../../services/reminders/engine';
-import { IS_BROWSER, openPhoneSettings } from '../../services/system';
+import { openPhoneSettings } from '../../services/system';
 import { useReminderStatus } from '../../store/reminderStatus';
+import { IS_BROWSER } from '../../utils/platform';
 import Notice from '../common/Notice';
 
 /** Says that reminders cannot ring, and leads to where that is changed. Nothing when they can. */

@@ -1,5 +1,5 @@
 import useLocale from '../../hooks/useLocale';
-import { IS_BROWSER } from '../../services/system';
+import { IS_BROWSER } from '../../utils/platform';
 import SwitchRow from '../common/form/SwitchRow';
 
 export default function CalendarSyncSwitch(props) {

@@ -3,18 +3,17 @@ import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
 import { changeProfile } from '../../services/profile';
 import { sendTestReminder } from '../../services/reminders/engine';
-import { IS_BROWSER } from '../../services/system';
+import { SOURCES } from '../../services/reminders/sources';
 import { useMoment } from '../../store/moment';
 import { useReminderStatus } from '../../store/reminderStatus';
 import { postToast } from '../../store/toasts';
+import { IS_BROWSER } from '../../utils/platform';
 import Button from '../common/Button';
 import SwitchRow from '../common/form/SwitchRow';
 import Section from '../common/Section';
 import Text from '../common/Text';
 import { describeInstant } from '../reminders/describeInstant';
 import PermissionNotice from '../reminders/PermissionNotice';
-
-const SWITCHES = { task: 'notifTasks', event: 'notifEvents', sport: 'notifSport' };
 
 export default function ReminderSettings({ profile }) {
   const locale = useLocale();
@@ -32,7 +31,7 @@ export default function ReminderSettings({ profile }) {
     <Section title={t('reminders.title')}>
       <PermissionNotice />
       <View>
-        {Object.entries(SWITCHES).map(([kind, setting]) => (
+        {SOURCES.map(({ kind, setting }) => (
           <SwitchRow
             key={kind}
             label={t(`reminders.kinds.${kind}`)}

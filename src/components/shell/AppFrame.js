@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import useLocale from '../../hooks/useLocale';
 import { useOverlays } from '../../store/overlays';
+import { IS_BROWSER } from '../../utils/platform';
 import { KeyboardProvider } from '../common/keyboard';
 import Confirmation from './Confirmation';
 import Sheet from './Sheet';
@@ -15,7 +16,7 @@ export default function AppFrame({ children }) {
   const { sheet, question } = useOverlays();
 
   useEffect(() => {
-    if (Platform.OS === 'web') document.documentElement.setAttribute('lang', language);
+    if (IS_BROWSER) document.documentElement.setAttribute('lang', language);
   }, [language]);
 
   return (

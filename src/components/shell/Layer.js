@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 
-// Not a native Modal: iOS cannot present one while another closes, and toasts must stay on top.
+// Not a native Modal: iOS cannot present one while another closes, as a sheet and a question do.
 export default function Layer({ label, onClose, isCovered = false, children }) {
   useEffect(() => Keyboard.dismiss(), []);
 

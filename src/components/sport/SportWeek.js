@@ -16,12 +16,7 @@ import workoutCatalogue from './workoutCatalogue';
 function SessionForm({ cell, onClear }) {
   const form = useForm({ workoutId: cell.plan?.workoutId ?? null }, (draft) => planSession(cell, draft));
   return (
-    <SlotForm
-      form={form}
-      choice={form.field('workoutId')}
-      catalogue={workoutCatalogue}
-      onClear={cell.plan && onClear}
-    />
+    <SlotForm form={form} choice={form.field('workoutId')} catalogue={workoutCatalogue} onClear={onClear} />
   );
 }
 

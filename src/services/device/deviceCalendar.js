@@ -2,9 +2,10 @@
 import * as Calendar from 'expo-calendar/legacy';
 import { readZone } from '../../utils/clock';
 import { DAY_MS } from '../../utils/days';
+import { IS_ANDROID } from '../../utils/platform';
 import { clockAt } from '../../utils/zones';
 import { toPermission } from './permission';
-import { fieldsToCarry, fieldsToResend, fromPhoneEvent, IS_ANDROID, toPhoneSchedule } from './phoneEvents';
+import { fieldsToCarry, fieldsToResend, fromPhoneEvent, toPhoneSchedule } from './phoneEvents';
 
 // Android returns only events that lie wholly inside the range, so it is asked for a wider one.
 // Each occurrence costs it a query, which keeps the padding from being wider still.

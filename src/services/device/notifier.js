@@ -1,7 +1,7 @@
 // The Notifier on phones. A reminder is { id, kind, itemId, day, fireAt, title, body }.
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import { readNow } from '../../utils/clock';
+import { IS_ANDROID } from '../../utils/platform';
 import { toPermission } from './permission';
 
 // iOS rejects a date that has passed by the time it arrives, and Android drops it.
@@ -68,7 +68,7 @@ export const Notifier = {
   /** Names each kind of reminder and its buttons: [{ kind, name, buttons: [{ action, label }] }]. */
   async describeKinds(kinds) {
     for (const { kind, name, buttons } of kinds) {
-      if (Platform.OS === 'android') {
+      if (IS_ANDROID) {
         const importance = Notifications.AndroidImportance.HIGH;
         await Notifications.setNotificationChannelAsync(kind, { name, importance });
       }
@@ -84,7 +84,7 @@ export const Notifier = {
 
   /** A force stop cancels Android's alarms but leaves them listed as pending, so a launch sets them again. */
   async rearm() {
-    if (Platform.OS !== 'android') return;
+    if (!IS_ANDROID) return;
     for (const reminder of await pending()) await schedule(reminder);
   },
 

@@ -1,11 +1,9 @@
 // Between expo-calendar's events and the app's. The library converts nothing, and the platforms differ.
-import { Platform } from 'react-native';
 import { readZone } from '../../utils/clock';
 import { addDays } from '../../utils/days';
+import { IS_ANDROID } from '../../utils/platform';
 import { daysTouched, RECURRENCES } from '../../utils/rules/recurrence';
 import { instantAt, isZone } from '../../utils/zones';
-
-export const IS_ANDROID = Platform.OS === 'android';
 
 // An all-day event runs between UTC midnights on Android, and from local midnight to 23:59:59 on iOS.
 const allDayZone = () => (IS_ANDROID ? 'UTC' : readZone());

@@ -47,7 +47,7 @@ function placeInZone(span, zone) {
   };
 }
 
-const touches = ({ firstDay, lastDay }, from, to) => firstDay <= to && lastDay >= from;
+export const touches = ({ firstDay, lastDay }, from, to) => firstDay <= to && lastDay >= from;
 
 function spanOn(event, day) {
   if (day === event.startDay) return event;

@@ -1,5 +1,6 @@
 import { minutesOf } from '../days';
 import { clockAt } from '../zones';
+import { touches } from './recurrence';
 
 /** Short events are drawn this long, to stay readable and easy to tap. */
 const SHORTEST_DRAWN_MINUTES = 45;
@@ -37,7 +38,7 @@ function assignLanes(parts) {
 
 /** One column of the week: its all-day events, and its part of each timed one, placed in minutes. */
 export function layOutDay(day, occurrences, zone) {
-  const touching = occurrences.filter(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+  const touching = occurrences.filter((occurrence) => touches(occurrence, day, day));
   return {
     day,
     allDay: touching.filter(({ allDay }) => allDay),

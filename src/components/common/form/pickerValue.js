@@ -1,6 +1,6 @@
 // The phone's pickers run in UTC, so a picked day or clock time never passes through a zone.
 import { readMoment } from '../../../store/moment';
-import { asUtcDate, fromUtcDate, minutesOf, timeOfHour } from '../../../utils/days';
+import { asUtcDate, fromUtcDate, hourAfter, timeOfHour } from '../../../utils/days';
 
 export const PICKER_ZONE = 'UTC';
 
@@ -8,7 +8,7 @@ export const PICKER_ZONE = 'UTC';
 export function toPickerDate(mode, value) {
   const { today, time } = readMoment();
   if (mode === 'date') return asUtcDate(value || today);
-  return asUtcDate(today, value || timeOfHour((Math.floor(minutesOf(time) / 60) + 1) % 24));
+  return asUtcDate(today, value || timeOfHour(hourAfter(time) % 24));
 }
 
 export const fromPickerDate = (mode, date) => fromUtcDate(date)[mode === 'date' ? 'day' : 'time'];

@@ -49,7 +49,8 @@ function PlannedCell({ cell, detail, accessory, onOpen, onClear }) {
 
 /**
  * A week of two slots a day, for meals and for workouts. A cell is { date, slot, name, plan }.
- * `sheetFor(cell, clear)` fills the sheet that a tap opens; `onClear(cell)` runs once it is confirmed.
+ * `sheetFor(cell, clear)` fills the sheet that a tap opens, with no `clear` for an empty cell.
+ * `onClear(cell)` runs once it is confirmed.
  */
 export default function SlotGrid({
   monday,
@@ -68,7 +69,7 @@ export default function SlotGrid({
     const plan = plans.find((other) => other.date === date && other.slot === slot);
     const cell = { date, slot, plan, name: t(`slots.${slot}.cell`, { weekday: format.weekday(date) }) };
     const clear = () => confirmClear(cell, onClear);
-    const open = () => openSheet(cell.name, sheetFor(cell, clear));
+    const open = () => openSheet(cell.name, sheetFor(cell, plan && clear));
     if (!plan) return <EmptyCell key={slot} cell={cell} onOpen={open} />;
     return (
       <PlannedCell

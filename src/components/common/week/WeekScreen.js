@@ -1,6 +1,7 @@
 import useChosenWeek from '../../../hooks/useChosenWeek';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useLocale from '../../../hooks/useLocale';
+import useToday from '../../../hooks/useToday';
 import { useMoment } from '../../../store/moment';
 import Loaded from '../Loaded';
 import Screen from '../Screen';
@@ -9,7 +10,7 @@ import Screen from '../Screen';
 export default function WeekScreen({ tab, query, Content }) {
   const { t } = useLocale();
   const week = useChosenWeek();
-  const today = useMoment((moment) => moment.today);
+  const today = useToday();
   const zone = useMoment((moment) => moment.zone);
   const result = useLiveQuery(query, week.monday, { today, zone });
   return (
