@@ -1,8 +1,8 @@
 import AddButton from '../../src/components/common/AddButton';
 import Screen from '../../src/components/common/Screen';
 import DreamSections from '../../src/components/dreams/DreamSections';
-import openForm from '../../src/hooks/openForm';
 import useLocale from '../../src/hooks/useLocale';
+import { openForm } from '../../src/services/navigation';
 
 export default function DreamsRoute() {
   const { t } = useLocale();

@@ -2,11 +2,11 @@ import AddButton from '../../src/components/common/AddButton';
 import Loaded from '../../src/components/common/Loaded';
 import Screen from '../../src/components/common/Screen';
 import DayTasks from '../../src/components/tasks/DayTasks';
-import openForm from '../../src/hooks/openForm';
 import useChosenDay from '../../src/hooks/useChosenDay';
 import useLiveQuery from '../../src/hooks/useLiveQuery';
 import useLocale from '../../src/hooks/useLocale';
 import useToday from '../../src/hooks/useToday';
+import { openForm } from '../../src/services/navigation';
 import { readDay } from '../../src/services/tasks';
 import { addDays } from '../../src/utils/days';
 

@@ -1,4 +1,4 @@
-import CatalogueList from '../../src/components/common/week/CatalogueList';
+import CatalogueList from '../../src/components/common/catalogue/CatalogueList';
 import recipeCatalogue from '../../src/components/menu/recipeCatalogue';
 
 export default function RecipesRoute() {

@@ -1,4 +1,4 @@
-import CatalogueList from '../../src/components/common/week/CatalogueList';
+import CatalogueList from '../../src/components/common/catalogue/CatalogueList';
 import workoutCatalogue from '../../src/components/sport/workoutCatalogue';
 
 export default function WorkoutsRoute() {

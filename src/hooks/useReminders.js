@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
+import { showScreen } from '../services/navigation';
 import { startReminders } from '../services/reminders/engine';
-import showScreen from './showScreen';
 
 const SCREENS = { task: '/', event: '/calendar', sport: '/sport' };
 

@@ -20,7 +20,7 @@ async function migrate() {
 
   await db.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   for (let next = version; next < MIGRATIONS.length; next += 1) {
-    await db.transaction(() => db.exec(`${MIGRATIONS[next]} PRAGMA user_version = ${next + 1}`));
+    await db.transaction(() => db.exec(`${MIGRATIONS[next].join('')} PRAGMA user_version = ${next + 1}`));
   }
 }
 

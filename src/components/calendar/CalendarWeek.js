@@ -1,9 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { ScrollView, View } from 'react-native';
-import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
 import { syncCalendar } from '../../services/calendarSync';
+import { openForm } from '../../services/navigation';
 import { mondayOf } from '../../utils/days';
 import AddButton from '../common/AddButton';
 import SwipeToStep from '../common/SwipeToStep';

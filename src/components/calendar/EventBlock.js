@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
+import { openForm } from '../../services/navigation';
 import { openSheet } from '../../store/overlays';
 import Icon from '../common/Icon';
 import Text from '../common/Text';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
+import { openForm } from '../../services/navigation';
 import { goalPercent, hasGoalWeights, kgFromStart } from '../../utils/rules/weight';
 import Button from '../common/Button';
 import ProgressBar from '../common/ProgressBar';

@@ -1,7 +1,7 @@
-import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import useToday from '../../hooks/useToday';
+import { openForm } from '../../services/navigation';
 import { deleteWeight, readWeights } from '../../services/weights';
 import confirmDelete from '../common/confirmDelete';
 import EmptyState from '../common/EmptyState';

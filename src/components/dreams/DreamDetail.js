@@ -1,8 +1,8 @@
 import { ScrollView, View } from 'react-native';
-import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
 import { deleteDream, toggleAchieved } from '../../services/dreams';
 import { attempt } from '../../services/failures';
+import { openForm } from '../../services/navigation';
 import { openLink } from '../../services/system';
 import { linkLabel } from '../../utils/rules/dreams';
 import Button from '../common/Button';

@@ -1,5 +1,5 @@
-import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
+import { openForm } from '../../services/navigation';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Pill from '../common/Pill';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import openForm from '../../hooks/openForm';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
+import { openForm } from '../../services/navigation';
 import { closeSheet } from '../../store/overlays';
 import { postponedDay } from '../../utils/rules/tasks';
 import Icon from '../common/Icon';

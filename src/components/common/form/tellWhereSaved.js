@@ -1,4 +1,4 @@
-import showScreen from '../../../hooks/showScreen';
+import { showScreen } from '../../../services/navigation';
 import { readMoment } from '../../../store/moment';
 import { currentLocale } from '../../../store/preferences';
 import { postToast } from '../../../store/toasts';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import openForm from '../../../hooks/openForm';
 import useLocale from '../../../hooks/useLocale';
 import usePagedQuery from '../../../hooks/usePagedQuery';
+import { openForm } from '../../../services/navigation';
 import { closeSheet } from '../../../store/overlays';
 import Button from '../Button';
 import EmptyState from '../EmptyState';

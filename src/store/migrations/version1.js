@@ -1,7 +1,7 @@
-// The schema, one entry per version. A released entry is never edited: a change is a new entry.
-// Days are YYYY-MM-DD, clock times HH:mm, and instants milliseconds since 1970 UTC.
+// Released in 1.0.0, and so never edited.
 
-const VERSION_1 = `
+export default [
+  `
 CREATE TABLE profile (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   appearance TEXT NOT NULL DEFAULT 'system' CHECK (appearance IN ('system', 'light', 'dark')),
@@ -183,20 +183,5 @@ CREATE TABLE weightEntries (
   date TEXT NOT NULL UNIQUE CHECK (date IS date(date)),
   kg REAL NOT NULL CHECK (kg BETWEEN 30 AND 300)
 ) STRICT;
-`;
-
-export const MIGRATIONS = [VERSION_1];
-
-/** SQLite has no booleans; columns with these names are read as true or false. */
-export const BOOLEAN_COLUMNS = [
-  'achieved',
-  'allDay',
-  'calendarSync',
-  'checked',
-  'done',
-  'eaten',
-  'hasPhoneAlarm',
-  'notifEvents',
-  'notifSport',
-  'notifTasks',
+`,
 ];

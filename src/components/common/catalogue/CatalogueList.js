@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import openForm from '../../../hooks/openForm';
 import useLocale from '../../../hooks/useLocale';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import { attempt } from '../../../services/failures';
+import { openForm } from '../../../services/navigation';
 import AddButton from '../AddButton';
 import confirmDelete from '../confirmDelete';
 import EmptyState from '../EmptyState';

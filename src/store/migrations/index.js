@@ -1,0 +1,19 @@
+// The schema. Each version is a list of steps: SQL, or an async function of the connection.
+// Days are YYYY-MM-DD, clock times HH:mm, and instants milliseconds since 1970 UTC.
+import version1 from './version1';
+
+export const MIGRATIONS = [version1];
+
+/** SQLite has no booleans; columns with these names are read as true or false. */
+export const BOOLEAN_COLUMNS = [
+  'achieved',
+  'allDay',
+  'calendarSync',
+  'checked',
+  'done',
+  'eaten',
+  'hasPhoneAlarm',
+  'notifEvents',
+  'notifSport',
+  'notifTasks',
+];
