@@ -40,3 +40,12 @@ test('iOS asks only for the calendar, in both languages, and has no push entitle
     expect(Object.keys(require(`../../src/i18n/native/${language}.json`).ios).sort()).toEqual(usageKeys);
   }
 });
+
+test('iOS uses the scene life cycle, without which iOS 27 does not launch the app', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest).toMatchObject({
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    },
+  });
+});
