@@ -1,4 +1,4 @@
-const ES_MODULES = ['i18n-js', 'make-plural', 'bignumber.js', 'standard-navigation'];
+const ES_MODULES = ['i18n-js', 'make-plural', 'bignumber.js', 'standard-navigation', 'uniwind', 'culori'];
 
 function project(platform, folders) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
@@ -12,13 +12,16 @@ function project(platform, folders) {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
     ),
-    moduleNameMapper: { '\\.css$': '<rootDir>/tests/fakes/stylesheet.js' },
+    moduleNameMapper: { '\\.css$': `<rootDir>/.expo/styles/${platform}.cjs` },
+    resolver: '<rootDir>/tests/support/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   };
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  globalSetup: '<rootDir>/tests/support/compileStyles.js',
+  // From a cold cache, a file's first test also compiles the app. The limit is only there to end a hang.
+  testTimeout: 600_000,
   projects: [
     project('ios', ['screens', 'device', 'services', 'rules', 'project']),
     project('android', ['screens', 'device']),

@@ -5,6 +5,7 @@ import AppFrame from '../src/components/shell/AppFrame';
 import StorageProblem from '../src/components/shell/StorageProblem';
 import useColors from '../src/hooks/useColors';
 import useStartup from '../src/hooks/useStartup';
+import { beginArrival } from '../src/store/arrival';
 import { usePreferences } from '../src/store/preferences';
 
 preventAutoHideAsync();
@@ -35,9 +36,12 @@ function Screens() {
   const { page } = useColors();
   return (
     <Stack
+      screenListeners={{ blur: beginArrival, beforeRemove: beginArrival }}
       screenOptions={{
         headerShown: false,
         animation: 'slide_from_right',
+        // From iOS 26 a right swipe anywhere would go back, and compete with a row's own swipe.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: page },
       }}
     >
@@ -56,5 +60,9 @@ function Screens() {
 export default function RootLayout() {
   const status = useStartup();
   if (!status) return null;
-  return <AppFrame>{status.isReady ? <Screens /> : <StorageProblem problem={status.problem} />}</AppFrame>;
+  return (
+    <AppFrame>
+      {status.isReady ? <Screens /> : <StorageProblem problem={status.problem} onRetry={status.retry} />}
+    </AppFrame>
+  );
 }

@@ -1,6 +1,10 @@
 import { useRef, useState } from 'react';
-import { InvalidDraftError, reportFailure } from '../services/failures';
+import { clearingFailure, InvalidDraftError, reportFailure } from '../services/failures';
+import useActionLock from './useActionLock';
 import useLocale from './useLocale';
+
+/** What `save` resolves to when the person backs out of a question that it asked. */
+export const NOT_SAVED = Symbol('not saved');
 
 const valueAt = (draft, path) => path.split('.').reduce((value, key) => value[key], draft);
 
@@ -12,14 +16,24 @@ function withValueAt(container, [key, ...rest], value) {
 
 const isWithin = (path, parent) => path === parent || path.startsWith(`${parent}.`);
 
+/** A problem goes when its own field changes, or one of the fields that caused it. */
+const withoutProblemsOf = (changedPaths, problems) =>
+  Object.fromEntries(
+    Object.entries(problems).filter(
+      ([path, { causes = [] }]) => !changedPaths.some((at) => isWithin(path, at) || causes.includes(at)),
+    ),
+  );
+
 /** One draft and its problems. `save(draft)` is a service call; a field's path may be like `links.0.url`. */
 export default function useForm(initial, save) {
   const { t } = useLocale();
-  const [pristine, setPristine] = useState(initial);
+  const [pristine, setPristine] = useState({ draft: initial, followsSave: false });
   const [draft, setDraft] = useState(initial);
   const [problems, setProblems] = useState({});
   const [focusRequest, setFocusRequest] = useState(null);
-  const phase = useRef('editing');
+  const isFinished = useRef(false);
+  const runLocked = useActionLock();
+  const isChanged = JSON.stringify(draft) !== JSON.stringify(pristine.draft);
 
   /** Sets one or more fields, by path. */
   function change(values) {
@@ -27,33 +41,31 @@ export default function useForm(initial, save) {
     setDraft((before) =>
       paths.reduce((next, path) => withValueAt(next, path.split('.'), values[path]), before),
     );
-    setProblems((before) =>
-      Object.fromEntries(Object.entries(before).filter(([path]) => !paths.some((at) => isWithin(path, at)))),
-    );
+    setProblems((before) => withoutProblemsOf(paths, before));
   }
 
-  /** After a save the form stays locked, so a double tap saves once. */
+  function showFailure(error) {
+    if (!(error instanceof InvalidDraftError)) return reportFailure(error);
+    setProblems(error.problems);
+    setFocusRequest({ path: Object.keys(error.problems)[0] });
+  }
+
+  /** A draft is saved once, whichever keys and buttons ask for it. */
   function submit(onSaved) {
-    if (phase.current !== 'editing') return;
-    phase.current = 'saving';
-    save(draft).then(
-      (saved) => {
-        phase.current = 'finished';
+    if (isFinished.current) return;
+    runLocked(() =>
+      clearingFailure(save(draft)).then((saved) => {
+        if (saved === NOT_SAVED) return;
+        isFinished.current = true;
         onSaved(saved);
-      },
-      (error) => {
-        phase.current = 'editing';
-        if (!(error instanceof InvalidDraftError)) return reportFailure(error);
-        setProblems(error.problems);
-        setFocusRequest({ path: Object.keys(error.problems)[0] });
-      },
+      }, showFailure),
     );
   }
 
-  /** Unlocks a saved form with a new draft, and puts the focus on the field at `path`, if one is given. */
+  /** Gives a saved form a new draft, and puts the focus on the field at `path`, if one is given. */
   function startOver(next, path) {
-    phase.current = 'editing';
-    setPristine(next);
+    isFinished.current = false;
+    setPristine({ draft: next, followsSave: true });
     setDraft(next);
     setProblems({});
     setFocusRequest({ path });
@@ -73,11 +85,13 @@ export default function useForm(initial, save) {
     change,
     submit,
     startOver,
-    isChanged: JSON.stringify(draft) !== JSON.stringify(pristine),
+    isChanged,
+    /** Nothing has been entered since `startOver`, so there is nothing to save, and nothing is wrong. */
+    isStartedOver: pristine.followsSave && !isChanged,
     /** For a record that is deleted or a draft that is discarded: nothing is left to save or to ask about. */
     finish: () => {
-      phase.current = 'finished';
+      isFinished.current = true;
     },
-    isFinished: () => phase.current === 'finished',
+    isFinished: () => isFinished.current,
   };
 }

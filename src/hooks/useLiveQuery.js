@@ -4,7 +4,8 @@ import { onChange } from '../store/changes';
 import { keepUnchanged } from '../utils/keepUnchanged';
 
 /**
- * The result of a `defineQuery`, kept current while the screen is visible.
+ * The result of a `defineQuery`, kept current while the screen is visible. A list of queries gives their
+ * replies as one object, and each of them is read again only for its own topics.
  * `data` is undefined at first. When the arguments change it stays until the new result comes,
  * so a screen labels it from the data itself.
  */
@@ -15,30 +16,33 @@ export default function useLiveQuery(query, ...args) {
 
   useFocusEffect(
     useCallback(() => {
+      const parts = [query].flat();
+      const load = (part) => part(...JSON.parse(request).args);
       let latest = null;
-      let frame = null;
-      function load() {
-        frame = null;
-        const reply = query(...JSON.parse(request).args);
-        latest = reply;
-        reply.then(
-          (data) => {
-            if (reply === latest) setResult((before) => keepUnchanged(before, { data, hasFailed: false }));
+
+      // A reply that a later write or other arguments have overtaken would flash a state that is gone.
+      function show(replies) {
+        latest = replies;
+        Promise.all(replies).then(
+          (values) => {
+            if (replies !== latest) return;
+            const data = Array.isArray(query) ? Object.assign({}, ...values) : values[0];
+            setResult((before) => keepUnchanged(before, { data, hasFailed: false }));
           },
           (error) => {
             console.error(error);
-            if (reply === latest) setResult({ data: undefined, hasFailed: true });
+            if (replies === latest) setResult({ data: undefined, hasFailed: true });
           },
         );
       }
-      load();
-      // Waiting for a frame lets a tick paint first, and a burst of writes share one read.
-      const stop = onChange(query.topics, () => {
-        frame = frame ?? requestAnimationFrame(load);
-      });
+
+      show(parts.map(load));
+      const stop = onChange(
+        parts.flatMap(({ topics }) => topics),
+        (concerns) => show(parts.map((part, index) => (concerns(part.topics) ? load(part) : latest[index]))),
+      );
       return () => {
         latest = null;
-        cancelAnimationFrame(frame);
         stop();
       };
     }, [query, request]),

@@ -1,7 +1,7 @@
 import { currentLocale } from '../store/preferences';
-import { postToast } from '../store/toasts';
+import { dismissToast, postToast, useToasts } from '../store/toasts';
 
-/** A draft that breaks a rule. `problems` maps each field's path to a message key and its values. */
+/** A draft that breaks a rule. `problems` maps each field's path to { key, values?, causes? }; see `refuse`. */
 export class InvalidDraftError extends Error {
   constructor(problems) {
     super(`Invalid ${Object.keys(problems).join(', ')}`);
@@ -17,10 +17,24 @@ export class ExplainedError extends Error {
   }
 }
 
-export function reportFailure(error, messageKey = 'failures.save') {
+// A browser over its quota, and a phone that cannot extend the log, report an I/O error.
+const isStorageFull = (error) => /disk is full|disk I\/O error|no space left|quota/i.test(error.message);
+
+/** `subject` is the key of the general message for this kind of work. */
+export function reportFailure(error, subject = 'failures.save') {
   console.error(error);
-  postToast({ message: currentLocale().t(error.messageKey ?? messageKey), isError: true });
+  const key = error.messageKey ?? (isStorageFull(error) ? 'failures.storageFull' : subject);
+  postToast({ message: currentLocale().t(key), isError: true, subject });
+}
+
+/** Waits for `work`. Once it succeeds, the message of an earlier failure at the same kind of work is untrue. */
+export async function clearingFailure(work, subject = 'failures.save') {
+  const { notice } = useToasts.getState();
+  const result = await work;
+  if (notice?.subject === subject && useToasts.getState().notice === notice) dismissToast('notice');
+  return result;
 }
 
 /** Waits for work that nothing else waits for, and tells the person if it fails. */
-export const attempt = (work, messageKey) => work.catch((error) => reportFailure(error, messageKey));
+export const attempt = (work, subject) =>
+  clearingFailure(work, subject).catch((error) => reportFailure(error, subject));

@@ -2,7 +2,8 @@
 import { AppState } from 'react-native';
 import { refreshAccessibility } from '../store/accessibility';
 import { announce } from '../store/changes';
-import { emptyDatabase, NewerDatabaseError, openDatabase, scrubDatabase } from '../store/database';
+import { emptyDatabase, openDatabase, scrubDatabase } from '../store/database';
+import { NewerDatabaseError } from '../store/migrate';
 import { followMinutes, refreshMoment } from '../store/moment';
 import { forgetPreferences, loadPreferences, markOnboarded, refreshLocale } from '../store/preferences';
 import { dismissAllToasts } from '../store/toasts';

@@ -2,6 +2,8 @@
 import { randomUUID } from 'expo-crypto';
 import { BOOLEAN_COLUMNS } from './migrations';
 
+const BOOLEAN_ALIAS = new RegExp(`(\\bAS|\\))\\s+["']?(${BOOLEAN_COLUMNS.join('|')})\\b`, 'i');
+
 function withBooleans(rows) {
   const columns = BOOLEAN_COLUMNS.filter((column) => rows.length > 0 && column in rows[0]);
   for (const row of rows) {
@@ -10,16 +12,36 @@ function withBooleans(rows) {
   return rows;
 }
 
-export function createConnection(sqlite) {
-  // Preparing and finalising would triple the trips to the database's thread, so statements are kept.
-  const statements = new Map();
+/** Lends prepared statements, since preparing and finalising would triple the trips to the database's thread. */
+function createStatementPool(sqlite) {
+  const idle = new Map();
 
-  async function run(sql, ...values) {
-    if (!statements.has(sql)) statements.set(sql, await sqlite.prepareAsync(sql));
-    return statements.get(sql).executeAsync(values);
+  function prepare(sql) {
+    if (BOOLEAN_ALIAS.test(sql)) throw new Error(`A computed column has a boolean's name in: ${sql}`);
+    return sqlite.prepareAsync(sql);
   }
 
-  const all = async (sql, ...values) => withBooleans(await (await run(sql, ...values)).getAllAsync());
+  // A statement has one cursor, so it serves one run at a time. One that failed is not lent again.
+  return async (sql, run) => {
+    if (!idle.has(sql)) idle.set(sql, []);
+    const statement = idle.get(sql).pop() ?? (await prepare(sql));
+    const result = await run(statement);
+    idle.get(sql).push(statement);
+    return result;
+  };
+}
+
+export function createConnection(sqlite) {
+  const withStatement = createStatementPool(sqlite);
+
+  const exec = (sql) => sqlite.execAsync(sql);
+
+  const run = (sql, ...values) => withStatement(sql, (statement) => statement.executeAsync(values));
+
+  const all = (sql, ...values) =>
+    withStatement(sql, async (statement) =>
+      withBooleans(await (await statement.executeAsync(values)).getAllAsync()),
+    );
 
   const first = async (sql, ...values) => (await all(sql, ...values))[0] ?? null;
 
@@ -40,12 +62,12 @@ export function createConnection(sqlite) {
   }
 
   return {
+    exec,
     run,
     all,
     first,
     insert,
     update,
-    exec: (sql) => sqlite.execAsync(sql),
     find: (table, id) => first(`SELECT * FROM ${table} WHERE id = ?`, id),
     toggle: (table, id, column) => run(`UPDATE ${table} SET ${column} = NOT ${column} WHERE id = ?`, id),
     remove: (table, id) => run(`DELETE FROM ${table} WHERE id = ?`, id),
@@ -54,14 +76,19 @@ export function createConnection(sqlite) {
     save: (table, id, fields, fieldsIfNew) =>
       id ? update(table, id, fields) : insert(table, { ...fields, ...fieldsIfNew }),
 
-    /** Adds or overwrites any number of rows of the same shape, in one statement. */
+    findAll: (table, ids) =>
+      all(`SELECT * FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, JSON.stringify(ids)),
+
+    /** Adds, or updates by id, any number of rows of the same shape, in one statement. */
     async putAll(table, rows) {
       if (rows.length === 0) return;
       const columns = Object.keys(rows[0]);
-      const values = columns.map((column) => `value ->> '${column}'`);
+      const updates = columns.filter((column) => column !== 'id').map((name) => `${name} = excluded.${name}`);
+      // Without a WHERE, SQLite takes ON CONFLICT for the ON of a join.
       await run(
-        `REPLACE INTO ${table} (${columns}) SELECT ${values} FROM json_each(?)`,
-        JSON.stringify(rows),
+        `INSERT INTO ${table} (${columns}) SELECT ${columns.map((_, index) => `value ->> ${index}`)}
+         FROM json_each(?) WHERE true ON CONFLICT (id) DO UPDATE SET ${updates}`,
+        JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
       );
     },
 
@@ -69,11 +96,16 @@ export function createConnection(sqlite) {
       run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, JSON.stringify(ids)),
 
     async transaction(work) {
-      let result;
-      await sqlite.withTransactionAsync(async () => {
-        result = await work();
-      });
-      return result;
+      await exec('BEGIN');
+      try {
+        const result = await work();
+        await exec('COMMIT');
+        return result;
+      } catch (error) {
+        // On a full disk SQLite has rolled back already, and a second rollback's failure would hide the cause.
+        if (await sqlite.isInTransactionAsync()) await exec('ROLLBACK');
+        throw error;
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-// A toast is { message, isError?, action?: { label, onPress } }.
+// A toast is { message, isError?, subject?, action?: { label, onPress } }.
 // Undo has a slot of its own, so that no other message can take it away.
 import { create } from 'zustand';
 

@@ -36,6 +36,8 @@ export const tray = {
     lastResponse = null;
   },
 
+  listenerCount: () => listeners.received.size + listeners.response.size,
+
   pending: () =>
     [...tray.scheduled.values()]
       .sort((a, b) => a.at - b.at)

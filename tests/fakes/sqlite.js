@@ -1,9 +1,20 @@
 // Real SQLite, in memory, in the place of expo-sqlite's native half. The library's JavaScript runs as it is.
+import { Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 
 let SQL;
 let database;
 let fault = null;
+let openings = 0;
+
+function isInTransaction() {
+  try {
+    database.exec('BEGIN; ROLLBACK');
+    return false;
+  } catch (error) {
+    return error.message.includes('within a transaction');
+  }
+}
 
 export const disk = {
   /** Every statement run since the last reset, as { sql, values }. */
@@ -15,6 +26,10 @@ export const disk = {
     database = new SQL.Database();
     disk.log = [];
     fault = null;
+  },
+
+  endProcess() {
+    openings = 0;
   },
 
   /** Makes each statement fail for which `shouldFail(sql)` is true, until it is called with null. */
@@ -38,12 +53,23 @@ export const disk = {
 };
 
 function begin(sql, values = []) {
+  // Android's openings share one handle, and collecting the first of them closes it.
+  if (Platform.OS === 'android' && openings > 1) throw new Error('java.lang.NullPointerException');
   disk.log.push({ sql, values });
-  if (sql !== 'ROLLBACK' && fault?.(sql)) throw new Error('database or disk is full');
+  if (sql === 'ROLLBACK' || !fault?.(sql)) return;
+  // On a full disk SQLite rolls back by itself.
+  if (isInTransaction()) database.exec('ROLLBACK');
+  throw new Error('database or disk is full');
 }
 
 class NativeDatabase {
-  async initAsync() {}
+  async initAsync() {
+    openings += 1;
+  }
+
+  async isInTransactionAsync() {
+    return isInTransaction();
+  }
 
   async execAsync(sql) {
     begin(sql);

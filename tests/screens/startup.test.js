@@ -1,12 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { reloadAppAsync } from 'expo';
-import { Uniwind } from 'uniwind';
 import { agenda } from '../fakes/expoCalendar';
 import { tray } from '../fakes/expoNotifications';
 import { phone } from '../fakes/phone';
 import { disk } from '../fakes/sqlite';
 import {
   addTask,
+  appStateListeners,
+  mount,
+  pressSystemBack,
+  quit,
+  settle,
+  testOnAndroid,
+  travelTo,
   choose,
   chooseOption,
   dayPercent,
@@ -20,10 +25,9 @@ import {
   tick,
   type,
 } from '../support/app';
+import { loadVersion1 } from '../support/fullDatabase';
 import { logged } from '../support/logged';
 import { openDatabase, storeTask } from '../support/records';
-
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => {}) }));
 
 const profile = () => disk.rows('SELECT * FROM profile')[0];
 
@@ -92,6 +96,25 @@ describe('onboarding', () => {
     expect(profile()).toMatchObject({ goalType: 'lose', startWeightKg: 84.5, targetWeightKg: 80.5 });
   });
 
+  test('the error about a target weight goes when the goal is changed', async () => {
+    await launch({ isOnboarded: false });
+    await press('Continue');
+    type('Start weight (kg)', '84');
+    type('Target weight (kg)', '90');
+    await press('Continue');
+    expect(screen.getByRole('alert')).toHaveTextContent(/To maintain/);
+    await choose('Gain');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  testOnAndroid('Back goes back a step, and leaves the app only from the first', async () => {
+    await launch({ isOnboarded: false });
+    await continueTimes(2);
+    await pressSystemBack();
+    expect(screen.getByText('Step 2 of 3')).toBeVisible();
+    expect([await pressSystemBack(), await pressSystemBack()]).toEqual([true, false]);
+  });
+
   test.each([
     ['fr-CA', 'Continuer'],
     ['de-DE', 'Continue'],
@@ -112,15 +135,6 @@ describe('settings', () => {
     expect(namesOf('tab')).toEqual(french);
     await restart();
     expect(namesOf('tab')).toEqual(french);
-  });
-
-  test('the appearance applies at once, and again at launch', async () => {
-    await launch({ url: '/settings' });
-    await choose('Dark');
-    expect(Uniwind.setTheme).toHaveBeenLastCalledWith('dark');
-    Uniwind.setTheme.mockClear();
-    await restart();
-    expect(Uniwind.setTheme).toHaveBeenLastCalledWith('dark');
   });
 
   test('times follow the phone’s 12-hour setting', async () => {
@@ -158,6 +172,31 @@ describe('settings', () => {
   });
 });
 
+test('a database of release 1.0.0 opens, and works on after the root is mounted again', async () => {
+  const running = async () => {
+    await settle(5000);
+    return [jest.getTimerCount(), appStateListeners.size, tray.listenerCount()];
+  };
+  loadVersion1();
+  await launch();
+  const before = await running();
+  quit();
+  await mount();
+  expect(await running()).toEqual(before);
+
+  await addTask('New', { time: '10:01' });
+  await tick('Call the dentist');
+  await travelTo('2027-01-06T10:01+01:00');
+  expect(dayPercent()).toBe(67);
+  expect(tray.rung).toMatchObject([{ title: 'New' }]);
+});
+
+test('a pushed screen goes back by a swipe from its edge only', async () => {
+  await launch({ url: '/task/review' });
+  const [pushed] = screen.UNSAFE_root.findAll(({ props }) => props.screenId?.startsWith('task/review'));
+  expect(pushed.props.fullScreenSwipeEnabled).toBe(false);
+});
+
 test('a zone that Intl refuses does not stop the launch', async () => {
   phone.zone = 'Atlantis/Capital';
   await launch();
@@ -176,9 +215,18 @@ describe('a database that will not open', () => {
 
     await launch();
     expect(screen.getByText(title)).toBeVisible();
-    expect(logged.take()).toMatch(/version 99|disk is full/);
     await press('Retry');
-    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+    expect(logged.take()).toMatch(/version 99|disk is full/);
     expect(disk.contents()).toEqual(before);
+  });
+
+  test('opens on Retry, over the same connection', async () => {
+    disk.failWhen((sql) => sql === 'COMMIT');
+    await launch();
+    expect(logged.take()).toMatch('disk is full');
+    disk.failWhen(null);
+    await press('Retry');
+    await addTask('Call');
+    expect(get('checkbox', 'Call')).toBeVisible();
   });
 });

@@ -10,6 +10,7 @@ import { phone } from '../fakes/phone';
 import { disk } from '../fakes/sqlite';
 import { anyDay, anyTime, anyZone, step } from '../support/arbitraries';
 import { logged } from '../support/logged';
+import { reinstall } from '../support/process';
 import { openDatabase, storeEvent, storeSession, storeTask, storeWorkout, TODAY } from '../support/records';
 
 jest.mock('../../src/services/device/notifier', () => require('../fakes/memoryNotifier'));
@@ -162,7 +163,7 @@ describe('any run of edits, clock jumps, zone changes, restarts and failures', (
         stop();
         [control, phone].forEach((fake) => fake.reset());
         jest.setSystemTime(new Date('2027-01-06T09:00:20Z'));
-        await disk.reset();
+        await reinstall();
         await start();
 
         for (const { type, pick, ...fields } of [...steps, { type: 'fail', calls: [] }]) {

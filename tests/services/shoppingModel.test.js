@@ -3,8 +3,8 @@ import { clearMeal } from '../../src/services/meals';
 import { deleteRecipe } from '../../src/services/recipes';
 import { addExtra, readShopping, toggleItem } from '../../src/services/shopping';
 import { addDays, mondayOf } from '../../src/utils/days';
-import { disk } from '../fakes/sqlite';
 import { anyDay, step } from '../support/arbitraries';
+import { reinstall } from '../support/process';
 import { MONDAY, openDatabase, storeMeal, storeRecipe } from '../support/records';
 
 const ingredient = fc.tuple(
@@ -41,7 +41,7 @@ function fromScratch(meals, recipes, monday) {
 test('after any run of edits the list equals one computed from scratch, and extras are untouched', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(STEPS, { maxLength: 30, size: 'max' }), async (steps) => {
-      await disk.reset();
+      await reinstall();
       await openDatabase();
       await addExtra({ name: 'Eggs', quantity: '6' }, MONDAY);
       const extras = await readShopping('extra', MONDAY);

@@ -13,6 +13,7 @@ import { readWorkout } from '../../src/services/workouts';
 import { control, Notifier } from '../fakes/memoryNotifier';
 import { disk } from '../fakes/sqlite';
 import { loadVersion1 } from '../support/fullDatabase';
+import { reinstall } from '../support/process';
 import { MONDAY, openDatabase, TODAY } from '../support/records';
 
 jest.mock('../../src/services/device/notifier', () => require('../fakes/memoryNotifier'));
@@ -29,7 +30,7 @@ describe('a version 1 database', () => {
   test('has every table filled, and ends with the same schema as a new one', async () => {
     expect(Object.entries(disk.contents()).filter(([, rows]) => rows.length === 0)).toEqual([]);
     const migrated = schema();
-    await disk.reset();
+    await reinstall();
     await openDatabase();
     expect(schema()).toEqual(migrated);
   });

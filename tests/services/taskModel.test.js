@@ -9,8 +9,8 @@ import {
   undoTaskChanges,
 } from '../../src/services/tasks';
 import { addDays } from '../../src/utils/days';
-import { disk } from '../fakes/sqlite';
 import { anyDay, step } from '../support/arbitraries';
+import { reinstall } from '../support/process';
 import { openDatabase, storeTask, TODAY } from '../support/records';
 
 const DAYS = [-3, -2, -1, 0, 1].map((days) => addDays(TODAY, days));
@@ -108,7 +108,7 @@ function createModel() {
 test('adds, edits, ticks, moves, deletes and undos match a simple model', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(STEPS, { maxLength: 40, size: 'max' }), async (steps) => {
-      await disk.reset();
+      await reinstall();
       await openDatabase();
       const model = createModel();
       for (const next of steps) await model.play(next);

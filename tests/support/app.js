@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { AppState, Platform } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 import { tray } from '../fakes/expoNotifications';
-import { resetStores } from '../fakes/zustand';
+import { unstyledClassNames } from './classNames';
 import { spokenName } from './names';
+import { endProcess } from './process';
 
 export { screen };
 
@@ -17,17 +18,34 @@ export async function settle(ms = 200) {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
-const appStateListeners = new Set();
+export const appStateListeners = new Set();
+const backListeners = new Set();
 
-export async function launch({ url = '/', isOnboarded = true } = {}) {
-  AppState.addEventListener.mockImplementation((_event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-  if (isOnboarded) await AsyncStorage.setItem('onboarded', 'true');
-  resetStores();
+const listenIn = (listeners) => (_event, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
+/** Mounts the root in the running process. */
+export async function mount(url = '/') {
+  AppState.addEventListener.mockImplementation(listenIn(appStateListeners));
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation(listenIn(backListeners));
   renderRouter('./app', { initialUrl: url });
   await settle();
+  expect(unstyledClassNames()).toEqual([]);
+}
+
+export async function launch({ url, isOnboarded = true } = {}) {
+  if (isOnboarded) await AsyncStorage.setItem('onboarded', 'true');
+  endProcess();
+  await mount(url);
+}
+
+/** Android's Back. Resolves to false if nothing took it, which leaves the app. */
+export async function pressSystemBack() {
+  const wasTaken = await act(async () => [...backListeners].toReversed().some((listener) => listener()));
+  await settle();
+  return wasTaken;
 }
 
 export const quit = () => screen.unmount();
@@ -59,6 +77,7 @@ export const namesOf = (role, name = /./) =>
 export async function press(name, role = 'button') {
   fireEvent.press(get(role, name));
   await settle();
+  expect(unstyledClassNames()).toEqual([]);
 }
 
 export const choose = (name) => press(name, 'radio');
@@ -98,3 +117,5 @@ export async function chooseOption(title, option) {
   await press(`Options for ${title}`);
   await press(option);
 }
+
+export const testOnAndroid = (...args) => Platform.OS === 'android' && test(...args);

@@ -6,8 +6,8 @@ import { agenda } from '../fakes/expoCalendar';
 import { tray } from '../fakes/expoNotifications';
 import { phone } from '../fakes/phone';
 import { disk } from '../fakes/sqlite';
-import { resetStores } from '../fakes/zustand';
 import { logged } from './logged';
+import { endProcess } from './process';
 
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('../fakes/sqlite'));
 jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
@@ -38,10 +38,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-jest.mock('uniwind', () => ({
-  Uniwind: { setTheme: jest.fn(), getCSSVariable: () => 'gray' },
-  useUniwind: () => ({ theme: 'light' }),
-}));
 
 fc.configureGlobal({ seed: 20270106 });
 
@@ -52,7 +48,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-06T09:00:00Z') });
   jest.clearAllMocks();
   [phone, tray, agenda].forEach((fake) => fake.reset());
-  resetStores();
+  endProcess();
   logged.start();
 });
 

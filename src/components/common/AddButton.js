@@ -6,9 +6,9 @@ export default function AddButton({ label, onPress }) {
     <Touchable
       label={label}
       onPress={onPress}
-      className="absolute bottom-4 right-4 h-16 w-16 items-center justify-center rounded-full bg-solid shadow-float"
+      className="absolute bottom-4 right-4 h-14 w-14 items-center justify-center rounded-full bg-body shadow-float"
     >
-      <Icon name="add" size={30} tone="white" />
+      <Icon name="add" size={30} tone="surface" />
     </Touchable>
   );
 }

@@ -33,7 +33,8 @@ export default function Text({ variant = 'copy', tone = 'body', level, className
     <NativeText
       role={level && 'heading'}
       aria-level={level}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      // In a browser, text is otherwise at least as wide as its longest word, and pushes its neighbours out.
+      className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...props}
     />
   );

@@ -1,18 +1,10 @@
-import { useId } from 'react';
 import { Pressable } from 'react-native';
-import isStrayTap from './strayTap';
 
 // On the web, Pressable answers the space bar only for buttons.
 const SPACE_BAR_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** Everything that can be pressed. `label` is the name that a screen reader says. */
 export default function Touchable({ role = 'button', label, onPress, className = '', ...props }) {
-  const id = useId();
-
-  function press(event) {
-    if (!isStrayTap(id, event?.nativeEvent)) onPress();
-  }
-
   function pressOnSpaceBar(event) {
     if (event.key !== ' ' || props.disabled) return;
     event.preventDefault();
@@ -23,7 +15,7 @@ export default function Touchable({ role = 'button', label, onPress, className =
     <Pressable
       role={role}
       aria-label={label}
-      onPress={press}
+      onPress={() => onPress()}
       onKeyDown={SPACE_BAR_ROLES.includes(role) ? pressOnSpaceBar : undefined}
       className={`select-none active:opacity-60 ${className}`}
       {...props}

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import useBackButton from '../../hooks/useBackButton';
 import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
 import { finishOnboarding } from '../../services/lifecycle';
+import { beginArrival } from '../../store/arrival';
 import Button from '../common/Button';
 import FormBody from '../common/form/FormBody';
 import Icon from '../common/Icon';
@@ -26,19 +28,25 @@ export default function OnboardingSteps({ profile }) {
   const [wantsCalendar, setWantsCalendar] = useState(false);
   const { name, icon } = STEPS[index];
 
+  function step(by) {
+    beginArrival();
+    setIndex(index + by);
+  }
+  useBackButton(() => step(-1), index > 0);
+
   const finishStep = {
-    welcome: () => setIndex(index + 1),
+    welcome: () => step(1),
     goal: () =>
       form.submit(() => {
         form.startOver(form.draft);
-        setIndex(index + 1);
+        step(1);
       }),
     access: () => attempt(finishOnboarding({ wantsCalendar })),
   };
 
   const footer = (
     <>
-      {index > 0 && <Button kind="outline" title={t('common.back')} onPress={() => setIndex(index - 1)} />}
+      {index > 0 && <Button kind="outline" title={t('common.back')} onPress={() => step(-1)} />}
       <Button title={t('common.continue')} onPress={finishStep[name]} className="grow" />
     </>
   );

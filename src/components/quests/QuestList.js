@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
+import useHeldRows from '../../hooks/useHeldRows';
 import useLocale from '../../hooks/useLocale';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import { attempt } from '../../services/failures';
@@ -12,31 +13,23 @@ import LevelCard from './LevelCard';
 import QuestCard from './QuestCard';
 
 const STATUSES = ['active', 'completed'];
-const HOLD_MS = 450;
 
 export default function QuestList({ onAdd }) {
   const { t } = useLocale();
   const [chosenStatus, setChosenStatus] = useState('active');
   const [awardCount, setAwardCount] = useState(0);
   const result = usePagedQuery(readQuests, chosenStatus);
-
-  // The cards hold still for a moment, or a double tap would land on the quest that moves up.
-  const [held, setHeld] = useState(null);
-  useEffect(() => {
-    if (!held) return;
-    const timer = setTimeout(() => setHeld(null), HOLD_MS);
-    return () => clearTimeout(timer);
-  }, [held]);
+  const [rows, holdRows] = useHeldRows(result.data?.rows, result.data?.status);
 
   async function changeStatus({ id, status }) {
-    setHeld({ ...(held?.status === status ? held : result.data) });
+    holdRows();
     if (status === 'completed') await reopenQuest(id);
     else if ((await completeQuest(id)) > 0) setAwardCount((count) => count + 1);
   }
 
   return (
     <Loaded result={result}>
-      {({ status, totalXp, rows }) => (
+      {({ status, totalXp }) => (
         <>
           <View className="gap-3 px-4 pb-3">
             <LevelCard totalXp={totalXp} awardCount={awardCount} />
@@ -49,7 +42,7 @@ export default function QuestList({ onAdd }) {
           </View>
           <List
             key={status}
-            data={held?.status === status ? held.rows : rows}
+            data={rows}
             renderItem={({ item }) => <QuestCard quest={item} onPress={() => attempt(changeStatus(item))} />}
             onEndReached={result.loadMore}
             empty={

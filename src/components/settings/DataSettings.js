@@ -14,7 +14,6 @@ export default function DataSettings() {
       title: t(`settings.data.${step}.title`),
       message: t(`settings.data.${step}.message`),
       action: t('common.delete'),
-      isSecond: step === 'second',
     });
 
   async function deleteAll() {

@@ -6,14 +6,16 @@ import useLocale from '../../hooks/useLocale';
 import { useOverlays } from '../../store/overlays';
 import { IS_BROWSER } from '../../utils/platform';
 import { KeyboardProvider } from '../common/keyboard';
-import Confirmation from './Confirmation';
+import ArrivalShield from './ArrivalShield';
+import Question from './Question';
 import Sheet from './Sheet';
 import Toasts from './Toasts';
 
 /** What surrounds every screen: a phone-wide column, with sheets, questions and toasts above it. */
 export default function AppFrame({ children }) {
   const { language } = useLocale();
-  const { sheet, question } = useOverlays();
+  const { sheets, question } = useOverlays();
+  const topLayer = question ?? sheets.at(-1);
 
   useEffect(() => {
     if (IS_BROWSER) document.documentElement.setAttribute('lang', language);
@@ -25,12 +27,15 @@ export default function AppFrame({ children }) {
         <StatusBar style="auto" />
         <View className="flex-1 bg-page">
           <View className="w-full max-w-120 flex-1 self-center overflow-hidden">
-            <View aria-hidden={Boolean(sheet || question)} collapsable={false} className="flex-1">
+            <View aria-hidden={Boolean(topLayer)} collapsable={false} className="flex-1">
               {children}
-              <Toasts />
+              <Toasts isCovered={Boolean(topLayer)} />
             </View>
-            {sheet && <Sheet {...sheet} isCovered={Boolean(question)} />}
-            {question && <Confirmation key={question.title} {...question} />}
+            {sheets.map((sheet, depth) => (
+              <Sheet key={depth} {...sheet} isCovered={sheet !== topLayer} />
+            ))}
+            {question && <Question key={question.title} {...question} />}
+            <ArrivalShield />
           </View>
         </View>
       </KeyboardProvider>

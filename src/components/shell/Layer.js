@@ -1,17 +1,11 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import useBackButton from '../../hooks/useBackButton';
 
 // Not a native Modal: iOS cannot present one while another closes, as a sheet and a question do.
 export default function Layer({ label, onClose, isCovered = false, children }) {
   useEffect(() => Keyboard.dismiss(), []);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <View

@@ -3,6 +3,7 @@ import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { animate, useAnimatedValue } from '../../hooks/useAnimation';
 import useLocale from '../../hooks/useLocale';
+import { ARRIVAL_MS } from '../../store/arrival';
 import { closeSheet } from '../../store/overlays';
 import { useToasts } from '../../store/toasts';
 import Field from '../common/form/Field';
@@ -18,7 +19,7 @@ export default function Sheet({ title, content, isCovered }) {
   // Toasts lie under the sheet, so a failure is said inside it as well.
   const failure = useToasts(({ notice }) => notice?.isError && notice.message);
   const drop = useAnimatedValue(48);
-  useEffect(() => animate(drop, 0), [drop]);
+  useEffect(() => animate(drop, 0, { duration: ARRIVAL_MS }), [drop]);
 
   return (
     <Layer label={title} onClose={closeSheet} isCovered={isCovered}>

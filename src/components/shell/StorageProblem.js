@@ -1,4 +1,3 @@
-import { reloadAppAsync } from 'expo';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
@@ -6,10 +5,9 @@ import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';
 import Text from '../common/Text';
 
-export default function StorageProblem({ problem }) {
+export default function StorageProblem({ problem, onRetry }) {
   const { t } = useLocale();
-  // A browser's SQLite worker does not recover from a failed start, so Retry starts the app afresh.
-  const retry = { label: t('common.retry'), onPress: () => attempt(reloadAppAsync(), 'failures.general') };
+  const retry = { label: t('common.retry'), onPress: () => attempt(onRetry(), 'failures.general') };
   return (
     <Screen>
       <View className="flex-1 justify-center px-4">

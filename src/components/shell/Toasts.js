@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccessibility } from '../../store/accessibility';
+import { beginArrival } from '../../store/arrival';
 import { dismissToast, useToasts } from '../../store/toasts';
 import Icon from '../common/Icon';
 import { KeyboardStickyView } from '../common/keyboard';
@@ -17,16 +18,22 @@ function lifetimeMs({ action, isError }) {
   return action || isError ? 10_000 : 3000;
 }
 
-function Toast({ slot, toast }) {
+function Toast({ slot, toast, isCovered }) {
   const { message, action, isError } = toast;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
+  useEffect(() => {
+    // An Undo must not run out behind a sheet.
+    if (isCovered && toast.action) return;
     const timer = setTimeout(() => dismissToast(slot), lifetimeMs(toast));
     return () => clearTimeout(timer);
-  }, [slot, toast]);
+  }, [slot, toast, isCovered]);
 
   function act() {
+    beginArrival();
     dismissToast(slot);
     action.onPress();
   }
@@ -53,7 +60,7 @@ function Toast({ slot, toast }) {
   );
 }
 
-export default function Toasts() {
+export default function Toasts({ isCovered }) {
   const toasts = useToasts();
   const insets = useSafeAreaInsets();
   return (
@@ -61,7 +68,9 @@ export default function Toasts() {
       offset={{ opened: insets.bottom }}
       style={{ ...PLACE, bottom: insets.bottom + BOTTOM }}
     >
-      {Object.entries(toasts).map(([slot, toast]) => toast && <Toast key={slot} slot={slot} toast={toast} />)}
+      {Object.entries(toasts).map(
+        ([slot, toast]) => toast && <Toast key={slot} slot={slot} toast={toast} isCovered={isCovered} />,
+      )}
     </KeyboardStickyView>
   );
 }

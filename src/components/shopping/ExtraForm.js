@@ -11,7 +11,8 @@ const BLANK_EXTRA = { name: '', quantity: '' };
 export default function ExtraForm({ monday }) {
   const { t } = useLocale();
   const form = useForm(BLANK_EXTRA, (draft) => addExtra(draft, monday));
-  const add = () => form.submit(() => form.startOver(BLANK_EXTRA, 'name'));
+  const startOver = () => form.startOver(BLANK_EXTRA, 'name');
+  const add = () => (form.isStartedOver ? startOver() : form.submit(startOver));
 
   return (
     <View className="gap-2">

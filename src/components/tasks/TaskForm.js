@@ -40,6 +40,7 @@ export default function TaskForm({ task, day }) {
     });
 
   const saveAndAddAnother = () =>
+    !form.isStartedOver &&
     form.submit((saved) => {
       form.startOver(blankTask(saved.date), 'title');
       if (saved.date === day) postToast({ message: t('tasks.added', { title: saved.title }) });

@@ -4,7 +4,6 @@ import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
 import { useMoment } from '../../store/moment';
 import { openSheet } from '../../store/overlays';
-import { useIsDone } from '../../store/savedTicks';
 import { isPastDue } from '../../utils/rules/tasks';
 import { capitalize } from '../../utils/text';
 import Card from '../common/Card';
@@ -20,7 +19,7 @@ import TaskOptions from './TaskOptions';
 function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = toggle }) {
   const { t, format } = useLocale();
   const today = useToday();
-  const isDone = useIsDone(task);
+  const isDone = task.done;
   // A late task keeps the room for its pill once it is ticked, and so its height.
   const hasLateRoom = useMoment((moment) => !isLeftover && isPastDue(task, moment.today, moment.time));
 

@@ -10,7 +10,6 @@ import {
 } from '../../services/tasks';
 import { readMoment } from '../../store/moment';
 import { currentLocale } from '../../store/preferences';
-import { noteSavedTick } from '../../store/savedTicks';
 import { postToast, useToasts } from '../../store/toasts';
 
 function describe(changes) {
@@ -54,8 +53,7 @@ export const moveAllToToday = () => withUndo(moveLeftoversToToday(readMoment().t
 
 export const toggle = (task) =>
   attempt(
-    toggleTask(task.id).then((done) => {
-      noteSavedTick(task, done);
+    toggleTask(task.id).then(() => {
       // A phone that cannot vibrate has still saved the tick, so this is only logged.
       impactAsync(ImpactFeedbackStyle.Light).catch(console.error);
     }),

@@ -13,14 +13,15 @@ export function parseDraft(schema, draft) {
   if (result.success) return result.data;
 
   const problems = {};
-  for (const { path, message, params } of result.error.issues) {
-    problems[path.join('.')] ??= { key: message, values: params };
+  for (const { path, message, params, causes } of result.error.issues) {
+    problems[path.join('.')] ??= { key: message, values: params, causes };
   }
   throw new InvalidDraftError(problems);
 }
 
-export function refuse(context, message, { params, path } = {}) {
-  context.addIssue({ code: 'custom', message, params, path });
+/** `causes` names the other fields whose change can mend the problem, and so takes it off the screen. */
+export function refuse(context, message, { params, path, causes } = {}) {
+  context.addIssue({ code: 'custom', message, params, path, causes });
   return z.NEVER;
 }
 

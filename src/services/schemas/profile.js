@@ -14,5 +14,7 @@ export const profileSchema = z
   })
   .transform((profile, context) => {
     const problem = targetProblem(profile);
-    return problem ? refuse(context, problem, { path: ['targetWeightKg'] }) : profile;
+    return problem
+      ? refuse(context, problem, { path: ['targetWeightKg'], causes: ['goalType', 'startWeightKg'] })
+      : profile;
   });

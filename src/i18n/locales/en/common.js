@@ -64,6 +64,7 @@ export default {
   failures: {
     general: 'That didn’t work. Try again.',
     save: 'Couldn’t save. Nothing was changed; try again.',
+    storageFull: 'Couldn’t save: this device’s storage is full. Nothing was changed. Free some space first.',
     read: 'Couldn’t read your data.',
     gone: 'This no longer exists.',
     reminders: 'Couldn’t update your reminders. The app will try again at your next change.',

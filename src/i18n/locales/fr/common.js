@@ -74,6 +74,8 @@ export default {
   failures: {
     general: 'Cela n’a pas fonctionné. Réessayez.',
     save: 'Enregistrement impossible. Rien n’a été modifié, réessayez.',
+    storageFull:
+      'Enregistrement impossible\u00a0: le stockage est plein. Rien n’a été modifié. Libérez de l’espace.',
     read: 'Impossible de lire vos données.',
     gone: 'Cet élément n’existe plus.',
     reminders: 'Impossible de mettre les rappels à jour. L’app réessaiera à la prochaine modification.',

@@ -6,27 +6,35 @@ import Text from '../common/Text';
 import Layer from './Layer';
 import Scrim from './Scrim';
 
-/** `isSecond` swaps the buttons, so that tapping twice in one place cannot answer two questions. */
-export default function Confirmation({ title, message, action, icon = 'trash-outline', isSecond, answer }) {
+/** Cancel, and a button for each of `choices`: [{ label, value }]. */
+export default function Question({ title, message, choices, tone, icon = 'trash-outline', answer }) {
   const { t } = useLocale();
-  const cancel = () => answer(false);
+  const cancel = () => answer(null);
   return (
     <Layer label={title} onClose={cancel}>
       <View className="flex-1 items-center justify-center px-6 py-16">
         <Scrim onPress={cancel} />
         <View className="w-full max-w-96 shrink gap-5 rounded-lead bg-surface p-6">
           <ScrollView contentContainerClassName="items-center gap-3">
-            <IconDisc icon={icon} tone="danger" />
+            <IconDisc icon={icon} tone={tone} />
             <Text variant="section" level={2} className="max-w-full text-center">
               {title}
             </Text>
-            <Text tone="muted" className="text-center">
+            <Text tone="muted" className="max-w-full text-center">
               {message}
             </Text>
           </ScrollView>
-          <View className={`flex-wrap gap-2 ${isSecond ? 'flex-row-reverse' : 'flex-row'}`}>
+          <View className={`gap-2 ${choices.length === 1 ? 'flex-row flex-wrap' : 'flex-col-reverse'}`}>
             <Button kind="outline" title={t('common.cancel')} onPress={cancel} className="grow" />
-            <Button kind="danger" title={action} onPress={() => answer(true)} className="grow" />
+            {choices.toReversed().map(({ label, value }) => (
+              <Button
+                key={label}
+                kind={tone === 'danger' ? 'danger' : 'main'}
+                title={label}
+                onPress={() => answer(value)}
+                className="grow"
+              />
+            ))}
           </View>
         </View>
       </View>

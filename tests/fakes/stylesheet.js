@@ -1,1 +1,0 @@
-// Class names do nothing under Jest; the browser tests cover the look.
