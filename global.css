@@ -37,6 +37,8 @@
   --color-night: #1a1a1a;
   --color-plum: #7f4568;
   --color-glow: #ffb690;
+  --color-mint: #7ddc9b;
+  --color-mist: #ffffff8c;
   --color-haze: #ece2e8;
   --color-veil: #ffffff2e;
 }

@@ -5,7 +5,7 @@ import AppFrame from '../src/components/shell/AppFrame';
 import StorageProblem from '../src/components/shell/StorageProblem';
 import useColors from '../src/hooks/useColors';
 import useStartup from '../src/hooks/useStartup';
-import { beginArrival } from '../src/store/arrival';
+import { awaitReplacement } from '../src/store/arrival';
 import { usePreferences } from '../src/store/preferences';
 
 preventAutoHideAsync();
@@ -18,6 +18,7 @@ const SCREENS = [
   'settings/index',
   'task/form',
   'task/review',
+  'task/upcoming',
   'quest/form',
   'dream/[id]',
   'dream/form',
@@ -36,7 +37,7 @@ function Screens() {
   const { page } = useColors();
   return (
     <Stack
-      screenListeners={{ blur: beginArrival, beforeRemove: beginArrival }}
+      screenListeners={{ blur: awaitReplacement, beforeRemove: awaitReplacement }}
       screenOptions={{
         headerShown: false,
         animation: 'slide_from_right',

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { useMoment } from '../store/moment';
+import { laterOf } from '../utils/days';
 import useDayParam from './useDayParam';
 import useToday from './useToday';
 
@@ -10,11 +11,13 @@ export default function useChosenDay() {
   const day = useDayParam();
   const navigation = useNavigation();
 
-  // An address may also name today by its date, and someone who is there moves on too.
+  // Once the date has changed, only a day that is still ahead stays in view.
   useEffect(
     () =>
       useMoment.subscribe((moment, before) => {
-        if (moment.today !== before.today && day === before.today) navigation.setParams({ date: undefined });
+        if (moment.today !== before.today && day <= laterOf(moment.today, before.today)) {
+          navigation.setParams({ date: undefined });
+        }
       }),
     [day, navigation],
   );

@@ -1,7 +1,7 @@
 import { Uniwind, useUniwind } from 'uniwind';
 import { memoize } from '../utils/memoize';
 
-const NAMES = ['page', 'edge', 'accent', 'good', 'warm', 'night', 'plum', 'glow', 'veil'];
+const NAMES = ['page', 'edge', 'accent', 'good', 'warm', 'night', 'plum', 'glow', 'mint', 'mist', 'veil'];
 
 // Reading a token makes a browser recompute styles, so each theme is read once.
 const colorsOf = memoize((_theme) =>

@@ -1,10 +1,7 @@
 import { useRef, useState } from 'react';
-import { clearingFailure, InvalidDraftError, reportFailure } from '../services/failures';
+import { clearingFailure, InvalidDraftError, NOT_SAVED, reportFailure } from '../services/failures';
 import useActionLock from './useActionLock';
 import useLocale from './useLocale';
-
-/** What `save` resolves to when the person backs out of a question that it asked. */
-export const NOT_SAVED = Symbol('not saved');
 
 const valueAt = (draft, path) => path.split('.').reduce((value, key) => value[key], draft);
 
@@ -23,6 +20,11 @@ const withoutProblemsOf = (changedPaths, problems) =>
       ([path, { causes = [] }]) => !changedPaths.some((at) => isWithin(path, at) || causes.includes(at)),
     ),
   );
+
+function describe({ key, values, item }, t) {
+  const problem = t(`problems.${key}`, values);
+  return item ? t('problems.inItem', { item, problem }) : problem;
+}
 
 /** One draft and its problems. `save(draft)` is a service call; a field's path may be like `links.0.url`. */
 export default function useForm(initial, save) {
@@ -75,7 +77,7 @@ export default function useForm(initial, save) {
   const field = (path) => ({
     value: valueAt(draft, path),
     onChange: (value) => change({ [path]: value }),
-    error: problems[path] && t(`problems.${problems[path].key}`, problems[path].values),
+    error: problems[path] && describe(problems[path], t),
     focusRequest: focusRequest?.path === path ? focusRequest : null,
   });
 

@@ -1,15 +1,17 @@
 // Days and clock times are formatted in UTC, so that no zone can shift them.
-import { asUtcDate, dayGap, timeOfHour } from '../utils/days';
+import { asUtcDate, dayGap, timeOfHour, weekdayAfter } from '../utils/days';
 import { memoize } from '../utils/memoize';
 import { capitalize } from '../utils/text';
 
 const DAY_STYLES = {
-  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
+  longWithYear: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   medium: { weekday: 'short', day: 'numeric', month: 'short' },
   mediumWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   short: { day: 'numeric', month: 'short' },
   shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'long' },
+  figures: { day: 'numeric', month: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayLetter: { weekday: 'narrow' },
@@ -27,7 +29,12 @@ export function createFormat({ tag, uses24HourClock, t }) {
   const styleFormat = memoize((style) => dateFormat(styles[style]));
   const numberFormat = memoize((digits) => new Intl.NumberFormat(tag, { maximumFractionDigits: digits }));
 
-  const day = memoize((value, style) => styleFormat(style).format(asUtcDate(value)));
+  // Intl leaves out the "er" of "1er mars".
+  const day = memoize((value, style) =>
+    styleFormat(style)
+      .format(asUtcDate(value))
+      .replace(/\b1(?= [a-z])/, t('days.first')),
+  );
   const clock = memoize((value, style) => {
     // The end of a day reads 24:00 on a 24-hour clock.
     if (value === '24:00') return clock('00:00', style).replace(/^00?/, '24');
@@ -48,13 +55,18 @@ export function createFormat({ tag, uses24HourClock, t }) {
     tag,
     is24Hour,
     decimalMark,
+    /** Whether 12/03 is in March. */
+    isDayFirst: () => day('2000-01-31', 'figures').startsWith('31'),
     day,
     dayFrom,
     /** "today", "tomorrow" or "yesterday", if the day is one of them. */
     dayWord,
     relativeDay: (today, value) => dayWord(today, value) ?? dayFrom(today, value),
     weekday: (value) => capitalize(day(value, 'weekday')),
+    /** The name of a weekday, from 1 for Monday. */
+    weekdayName: (weekday, style = 'weekday') => day(weekdayAfter(ANY_DAY, weekday), style),
     time: (value) => clock(value, 'time'),
+    timeRange: (start, end) => `${clock(start, 'time')}–${clock(end, 'time')}`,
     hour: (hour) => clock(timeOfHour(hour), is24Hour ? 'time' : 'hour'),
     number,
     signed: (value, digits) => (value > 0 ? '+' : '') + number(value, digits),

@@ -4,10 +4,11 @@ import { dayFigures, weekAverages } from '../utils/rules/calories';
 import { selectMeals } from './meals';
 import { selectProfile } from './profile';
 import { selectSessions } from './sessions';
-import { selectWeekProgress } from './tasks';
+import { selectWeekProgress } from './tasks/days';
+import { TASK_ROWS } from './tasks/topics';
 import { selectWeights } from './weights';
 
-const TOPICS = ['profile', 'meals', 'sessions', 'tasks', 'weights'];
+const TOPICS = ['profile', 'meals', 'sessions', 'weights', ...TASK_ROWS];
 
 export const readDashboard = defineQuery(TOPICS, async (db, monday, { today }) => {
   const profile = await selectProfile(db);

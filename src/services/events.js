@@ -11,21 +11,18 @@ import { attempt, ExplainedError, InvalidDraftError } from './failures';
 import { eventSchema } from './schemas/event';
 import { parseDraft } from './schemas/fields';
 
-export const readCalendarWeek = defineQuery(['events'], async (db, monday, { zone }) => {
-  const sunday = sundayOf(monday);
+export async function selectOccurrences(db, from, to, zone) {
   const events = await db.all(
     `SELECT * FROM events WHERE recurrence = 'none' AND endDay >= ?1 AND startDay <= ?2
      UNION ALL SELECT * FROM events WHERE recurrence <> 'none' AND startDay <= ?2`,
-    addDays(monday, -ZONE_SLACK_DAYS),
-    addDays(sunday, ZONE_SLACK_DAYS),
+    addDays(from, -ZONE_SLACK_DAYS),
+    addDays(to, ZONE_SLACK_DAYS),
   );
-  const occurrences = occurrencesBetween({
-    events,
-    phone: usePhoneCalendar.getState(),
-    from: monday,
-    to: sunday,
-    zone,
-  });
+  return occurrencesBetween({ events, phone: usePhoneCalendar.getState(), from, to, zone });
+}
+
+export const readCalendarWeek = defineQuery(['events'], async (db, monday, { zone }) => {
+  const occurrences = await selectOccurrences(db, monday, sundayOf(monday), zone);
   return { monday, days: weekFrom(monday).map((day) => layOutDay(day, occurrences, zone)) };
 });
 

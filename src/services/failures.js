@@ -1,6 +1,9 @@
 import { currentLocale } from '../store/preferences';
 import { dismissToast, postToast, useToasts } from '../store/toasts';
 
+/** What a save resolves to when the person backs out of a question that it asked. */
+export const NOT_SAVED = Symbol('not saved');
+
 /** A draft that breaks a rule. `problems` maps each field's path to { key, values?, causes? }; see `refuse`. */
 export class InvalidDraftError extends Error {
   constructor(problems) {
@@ -31,7 +34,7 @@ export function reportFailure(error, subject = 'failures.save') {
 export async function clearingFailure(work, subject = 'failures.save') {
   const { notice } = useToasts.getState();
   const result = await work;
-  if (notice?.subject === subject && useToasts.getState().notice === notice) dismissToast('notice');
+  if (notice?.subject === subject && useToasts.getState().notice === notice) dismissToast();
   return result;
 }
 

@@ -6,7 +6,7 @@ import { emptyDatabase, openDatabase, scrubDatabase } from '../store/database';
 import { NewerDatabaseError } from '../store/migrate';
 import { followMinutes, refreshMoment } from '../store/moment';
 import { forgetPreferences, loadPreferences, markOnboarded, refreshLocale } from '../store/preferences';
-import { dismissAllToasts } from '../store/toasts';
+import { forgetSteps } from '../store/undoHistory';
 import { switchCalendarSync } from './calendarSync';
 import { attempt } from './failures';
 import { readProfile } from './profile';
@@ -50,7 +50,7 @@ export async function finishOnboarding({ wantsCalendar }) {
 export async function deleteEverything() {
   await emptyDatabase();
   // An Undo left on screen would bring a task back.
-  dismissAllToasts();
+  forgetSteps();
   await cancelAllReminders();
   await attempt(scrubDatabase(), 'failures.scrub');
   await forgetPreferences();

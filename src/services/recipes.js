@@ -2,7 +2,7 @@ import { defineQuery, write } from '../store/database';
 import { childRows } from './childRows';
 import { parseDraft } from './schemas/fields';
 import { recipeSchema } from './schemas/recipe';
-import { searchByName, withSearchName } from './searchByName';
+import { searchByName, withSearchName } from './search';
 import { regenerateShopping } from './shopping';
 
 const TOPICS = ['recipes', 'meals', 'shopping'];

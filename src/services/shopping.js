@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { defineQuery, write } from '../store/database';
 import { mondayOf } from '../utils/days';
-import { groupRows } from '../utils/groupRows';
+import { groupRows } from '../utils/records';
 import { carryOver, sumIngredients } from '../utils/rules/shopping';
 import { searchKey } from '../utils/text';
 import { parseDraft } from './schemas/fields';

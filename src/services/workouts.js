@@ -2,7 +2,7 @@ import { defineQuery, write } from '../store/database';
 import { childRows } from './childRows';
 import { parseDraft } from './schemas/fields';
 import { workoutSchema } from './schemas/sport';
-import { searchByName, withSearchName } from './searchByName';
+import { searchByName, withSearchName } from './search';
 
 const TOPICS = ['workouts', 'sessions'];
 

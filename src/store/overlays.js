@@ -1,19 +1,26 @@
 // What lies over the screens: sheets, and at most one question above them.
 import { create } from 'zustand';
-import { beginArrival } from './arrival';
+import { awaitOverlay, awaitReplacement } from './arrival';
 
 export const useOverlays = create(() => ({ sheets: [], question: null }));
 
-function changeOverlays(overlays) {
+export const isCovered = ({ sheets, question }) => sheets.length > 0 || question !== null;
+
+function cover(overlays) {
   useOverlays.setState(overlays);
-  beginArrival();
+  awaitOverlay();
+}
+
+function uncover(overlays) {
+  useOverlays.setState(overlays);
+  awaitReplacement();
 }
 
 /** A sheet that is opened from another, as iOS's pickers are, covers it until it closes. */
 export const openSheet = (title, content) =>
-  changeOverlays(({ sheets }) => ({ sheets: [...sheets, { title, content }] }));
+  cover(({ sheets }) => ({ sheets: [...sheets, { title, content }] }));
 
-export const closeSheet = () => changeOverlays(({ sheets }) => ({ sheets: sheets.slice(0, -1) }));
+export const closeSheet = () => uncover(({ sheets }) => ({ sheets: sheets.slice(0, -1) }));
 
 /**
  * Resolves to the `value` of the chosen one of `question.choices`, or to null if the person cancels.
@@ -22,11 +29,11 @@ export const closeSheet = () => changeOverlays(({ sheets }) => ({ sheets: sheets
 export const ask = (question) =>
   new Promise((resolve) => {
     function answer(value) {
-      changeOverlays({ question: null });
+      uncover({ question: null });
       resolve(value);
     }
     useOverlays.getState().question?.answer(null);
-    changeOverlays({ question: { ...question, answer } });
+    cover({ question: { ...question, answer } });
   });
 
 /** Asks before something that cannot be undone, and resolves to whether the person agreed to the `action`. */

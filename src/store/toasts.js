@@ -1,11 +1,8 @@
-// A toast is { message, isError?, subject?, action?: { label, onPress } }.
-// Undo has a slot of its own, so that no other message can take it away.
+// A toast is { message, isError?, subject?, action?: { label, onPress } }. Undo has one of its own beside it.
 import { create } from 'zustand';
 
-export const useToasts = create(() => ({ notice: null, undo: null }));
+export const useToasts = create(() => ({ notice: null }));
 
-export const postToast = (toast, slot = 'notice') => useToasts.setState({ [slot]: toast });
+export const postToast = (notice) => useToasts.setState({ notice });
 
-export const dismissToast = (slot) => useToasts.setState({ [slot]: null });
-
-export const dismissAllToasts = () => useToasts.setState({ notice: null, undo: null });
+export const dismissToast = () => postToast(null);

@@ -9,22 +9,43 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DAY_MINUTES = 24 * 60;
 
+/** The last day that can be chosen, and so the end of whatever has no end. */
+export const LAST_DAY = '2999-12-31';
+
+export const MONDAY = 1;
+export const SATURDAY = 6;
+
 const toDay = (date) => date.format('YYYY-MM-DD');
 
 export const isDay = (value) => /^(19|2\d)\d\d-\d\d-\d\d$/.test(value) && toDay(dayjs.utc(value)) === value;
 
 export const isTime = (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 
-export const addDays = (day, count) => toDay(dayjs.utc(day).add(count, 'day'));
+export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 
 /** Lands on the last day of a month that is too short. */
 export const addMonths = (day, count) => toDay(dayjs.utc(day).add(count, 'month'));
 
-export const dayGap = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+export const dayGap = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-export const monthGap = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'month');
+const monthNumber = (day) => 12 * Number(day.slice(0, 4)) + Number(day.slice(5, 7));
 
-export const mondayOf = (day) => addDays(day, -((dayjs.utc(day).day() + 6) % 7));
+/** How many pages of a calendar lie between two days. */
+export const monthGap = (from, to) => monthNumber(to) - monthNumber(from);
+
+export const lastOfMonth = (day) => toDay(dayjs.utc(day).endOf('month'));
+
+export const earlierOf = (a, b) => (a < b ? a : b);
+
+export const laterOf = (a, b) => (a > b ? a : b);
+
+/** 1 for Monday, to 7 for Sunday. */
+export const weekdayOf = (day) => new Date(day).getUTCDay() || 7;
+
+/** The first such weekday after `day`. */
+export const weekdayAfter = (day, weekday) => addDays(day, ((weekday - weekdayOf(day) + 6) % 7) + 1);
+
+export const mondayOf = (day) => addDays(day, MONDAY - weekdayOf(day));
 
 export const sundayOf = (day) => addDays(mondayOf(day), 6);
 

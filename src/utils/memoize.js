@@ -1,14 +1,17 @@
-const CAPACITY = 4000;
+const GENERATION = 10_000;
 
 /** Remembers the results of a pure function whose arguments are strings, numbers or booleans. */
 export function memoize(compute) {
-  const results = new Map();
+  // Two generations, so that making room forgets only what has not been asked for lately.
+  let recent = new Map();
+  let older = new Map();
   return (...args) => {
     const key = args.join('|');
-    if (!results.has(key)) {
-      if (results.size === CAPACITY) results.clear();
-      results.set(key, compute(...args));
+    if (!recent.has(key)) {
+      const result = older.has(key) ? older.get(key) : compute(...args);
+      if (recent.size >= GENERATION) [older, recent] = [recent, new Map()];
+      recent.set(key, result);
     }
-    return results.get(key);
+    return recent.get(key);
   };
 }

@@ -1,4 +1,5 @@
 // One contract for the stand-in and for the real adapter over a fake of expo-notifications.
+import { Platform } from 'react-native';
 import { Notifier as adapter } from '../../src/services/device/notifier';
 import { tray } from '../fakes/expoNotifications';
 import { control, Notifier as standIn } from '../fakes/memoryNotifier';
@@ -81,4 +82,12 @@ describe.each(NOTIFIERS)('%s', (_name, Notifier, system, deny) => {
     expect(await Notifier.schedule(reminderIn(60_000))).toBeNull();
     expect(await Notifier.pending()).toEqual([]);
   });
+});
+
+test('the adapter names the kinds whose channel is off, which only Android has', async () => {
+  const kinds = ['task', 'event'].map((kind) => ({ kind, name: kind, buttons: [] }));
+  await adapter.describeKinds(kinds);
+  tray.mute('event');
+  await adapter.describeKinds(kinds);
+  expect(await adapter.mutedKinds()).toEqual(Platform.OS === 'android' ? ['event'] : []);
 });

@@ -7,7 +7,7 @@ const IOS_LIMIT = 64;
 
 export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const IosAuthorizationStatus = { PROVISIONAL: 3 };
 
 const listeners = { received: new Set(), response: new Set() };
@@ -28,6 +28,7 @@ export const tray = {
       shown: new Map(),
       rung: [],
       calls: [],
+      mostPending: 0,
       channels: {},
       categories: {},
     });
@@ -87,6 +88,11 @@ export const tray = {
     return report;
   },
 
+  /** Switches a kind off or on in Android's settings. */
+  mute(kind, isMuted = true) {
+    if (IS_ANDROID) tray.channels[kind].importance = AndroidImportance[isMuted ? 'NONE' : 'HIGH'];
+  },
+
   /** Android's force stop: the requests stay listed, but their alarms are gone. */
   forceStop: () => tray.scheduled.forEach((entry) => Object.assign(entry, { isArmed: !IS_ANDROID })),
 };
@@ -108,6 +114,7 @@ export async function scheduleNotificationAsync({ identifier, content, trigger }
   const listed = IS_ANDROID ? { type: 'date', value: trigger.date } : { type: 'timeInterval', seconds };
   const request = { identifier, content: JSON.parse(JSON.stringify(content)), trigger: listed };
   tray.scheduled.set(identifier, { request, at: trigger.date, isArmed: true });
+  tray.mostPending = Math.max(tray.mostPending, tray.scheduled.size);
   return identifier;
 }
 
@@ -128,8 +135,10 @@ export const cancelAllScheduledNotificationsAsync = async () => tray.scheduled.c
 export const getPresentedNotificationsAsync = async () => [...tray.shown.values()];
 export const dismissNotificationAsync = async (identifier) => void tray.shown.delete(identifier);
 export const dismissAllNotificationsAsync = async () => tray.shown.clear();
-export const setNotificationChannelAsync = async (id, channel) =>
-  Object.assign(tray.channels, { [id]: channel });
+// Once a channel exists, only the person can change its importance.
+export const setNotificationChannelAsync = async (id, { name, importance }) =>
+  Object.assign(tray.channels, { [id]: { id, importance, ...tray.channels[id], name } });
+export const getNotificationChannelsAsync = async () => Object.values(tray.channels);
 export const setNotificationCategoryAsync = async (id, actions) =>
   Object.assign(tray.categories, { [id]: actions });
 export const addNotificationReceivedListener = listen(listeners.received);

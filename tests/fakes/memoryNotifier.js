@@ -34,6 +34,7 @@ export const Notifier = {
   pending: async () => [...waiting.values()],
   shown: async () => [...showing.values()],
   dismiss: async (id) => void showing.delete(id),
+  mutedKinds: async () => [],
   async requestPermission() {},
   async describeKinds() {},
   async rearm() {},

@@ -81,7 +81,7 @@ test('each occurrence has its reminder, a tap opens its week, and deleting ends 
   await choose('Weekly');
   await choose('1 day before');
   await press('Save');
-  expect(tray.pending()).toHaveLength(60);
+  expect(tray.pending()).toHaveLength(61);
   expect(tray.pending().slice(0, 2)).toEqual([
     { title: 'Bins', body: 'Tomorrow', at: '2027-01-10T08:00:00.000Z' },
     { title: 'Bins', body: 'Tomorrow', at: '2027-01-17T08:00:00.000Z' },

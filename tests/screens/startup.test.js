@@ -141,7 +141,7 @@ describe('settings', () => {
     phone.uses24hourClock = false;
     await launch();
     await addTask('Call', { time: '17:30', reminder: 'No reminder' });
-    expect(get('checkbox', /^Call, 5:30\sPM$/)).toBeVisible();
+    expect(get('checkbox', /^Call, 5:30\sPM,/)).toBeVisible();
   });
 
   test('deleting all data asks twice, cancels reminders, offers no Undo and returns to onboarding', async () => {

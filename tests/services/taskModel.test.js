@@ -1,119 +1,158 @@
-// Random runs of what a person can do, against lists of tasks by day.
+// Random runs of what a person can do, against a model.
 import * as fc from 'fast-check';
+import { readDayTasks, readOtherDays } from '../../src/services/tasks/days';
 import {
   deleteTask,
-  moveLeftoversToToday,
+  moveLeftoversTo,
   moveTask,
-  readDay,
-  toggleTask,
-  undoTaskChanges,
-} from '../../src/services/tasks';
-import { addDays } from '../../src/utils/days';
-import { anyDay, step } from '../support/arbitraries';
+  skipOccurrence,
+  stopRepeating,
+} from '../../src/services/tasks/moving';
+import { selectTasks } from '../../src/services/tasks/range';
+import { readTask } from '../../src/services/tasks/saving';
+import { toggleTask } from '../../src/services/tasks/ticking';
+import { undoLastStep } from '../../src/services/undo';
+import { read } from '../../src/store/database';
+import { forgetSteps, useUndoHistory } from '../../src/store/undoHistory';
+import { summarizeDay } from '../../src/utils/rules/tasks';
+import { disk } from '../fakes/sqlite';
+import { step } from '../support/arbitraries';
 import { reinstall } from '../support/process';
 import { openDatabase, storeTask, TODAY } from '../support/records';
+import { createModel, DAYS } from '../support/taskModel';
 
-const DAYS = [-3, -2, -1, 0, 1].map((days) => addDays(TODAY, days));
-const date = anyDay(DAYS[0], DAYS.length - 1);
+const date = fc.constantFrom(...DAYS);
 const time = fc.constantFrom('', '', '08:00', '17:30');
 const pick = fc.nat();
-
-const STEPS = fc.oneof(
-  { weight: 3, arbitrary: step('add', { date, time }) },
-  step('edit', { pick, date, time }),
-  { weight: 2, arbitrary: step('tick', { pick }) },
-  step('move', { pick, date }),
-  step('moveLeftovers'),
-  step('delete', { pick }),
-  step('undo'),
+const repeat = fc.option(
+  fc.record({ unit: fc.constant('day'), every: fc.integer({ min: 1, max: 4 }), afterDone: fc.boolean() }),
+  { freq: 3 },
 );
 
-function createModel() {
-  let tasks = [];
-  let lastOrder = 0;
-  let undos = [];
-  let changes = [];
+const UNDOABLE = [
+  step('move', { pick, date }),
+  step('moveLeftovers'),
+  step('takeOff', { pick }),
+  step('stop', { pick }),
+];
+const EDITS = [
+  step('editOne', { pick, time }),
+  step('renameLater', { pick }),
+  step('changeRhythm', { pick }),
+];
+const STEPS = [
+  { weight: 2, arbitrary: step('add', { date, time, repeat }) },
+  { weight: 4, arbitrary: step('tick', { pick }) },
+  step('jump', { date }),
+  ...EDITS,
+  ...UNDOABLE,
+];
 
-  const on = (day) =>
-    tasks
-      .filter((task) => task.date === day)
-      .sort((a, b) => (a.time || '99').localeCompare(b.time || '99') || a.order - b.order);
-  const leftovers = () =>
-    DAYS.filter((day) => day < TODAY)
-      .flatMap(on)
-      .filter((task) => !task.done);
-
-  function move(task, day) {
-    const before = { date: task.date, order: task.order };
-    Object.assign(task, { date: day, order: ++lastOrder });
-    undos.push(() => task.date === day && Object.assign(task, before));
-  }
-
-  const actions = {
-    async add(_task, fields) {
-      const title = `Task ${lastOrder}`;
-      tasks.push({ ...fields, id: await storeTask(title, fields), title, done: false, order: ++lastOrder });
-    },
-    async edit(task, fields) {
-      Object.assign(task, {
-        order: task.date === fields.date ? task.order : ++lastOrder,
-        title: `${task.title}!`,
-        ...fields,
-      });
-      await storeTask(task.title, fields, task.id);
-    },
-    async tick(task) {
-      task.done = !task.done;
-      await toggleTask(task.id);
-    },
-    async move(task, fields) {
-      move(task, fields.date);
-      changes.push(...(await moveTask(task.id, fields.date)));
-    },
-    async moveLeftovers() {
-      leftovers().forEach((task) => move(task, TODAY));
-      changes.push(...(await moveLeftoversToToday(TODAY)));
-    },
-    async delete(task) {
-      tasks = tasks.filter((other) => other !== task);
-      undos.push(() => tasks.push(task));
-      changes.push(...(await deleteTask(task.id)));
-    },
-    async undo() {
-      undos.toReversed().forEach((undo) => undo());
-      await undoTaskChanges(changes);
-      [undos, changes] = [[], []];
-    },
-  };
-
-  function streak() {
-    const days = DAYS.filter((day) => day <= TODAY && on(day).length > 0)
-      .map((day) => ({ day, isFinished: on(day).every((task) => task.done) }))
-      .filter(({ day, isFinished }) => day < TODAY || isFinished);
-    return days.length - 1 - days.findLastIndex(({ isFinished }) => !isFinished);
-  }
-
-  return {
-    async play({ type, pick: index, ...fields }) {
-      if (index === undefined || tasks.length > 0) await actions[type](tasks[index % tasks.length], fields);
-    },
-    overviewOf: (day) => ({
-      tasks: on(day).map(({ id, title, done, time: at }) => ({ id, title, done, time: at || null })),
-      leftoverCount: leftovers().length,
-      streak: streak(),
-    }),
-  };
+async function editLater({ id, date: day, time: at }, title, changes) {
+  const { rule } = await readTask(id);
+  await storeTask(title, { date: day, time: at ?? '', repeat: { ...rule, ...changes } }, id, 'later');
 }
 
-test('adds, edits, ticks, moves, deletes and undos match a simple model', async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.array(STEPS, { maxLength: 40, size: 'max' }), async (steps) => {
-      await reinstall();
-      await openDatabase();
-      const model = createModel();
-      for (const next of steps) await model.play(next);
-      for (const day of DAYS) expect(await readDay(day, TODAY)).toMatchObject(model.overviewOf(day));
-    }),
-    { numRuns: 150 },
+const SERVICES = {
+  add: (_task, { title, ...fields }) => storeTask(title, fields),
+  tick: ({ id }) => toggleTask(id),
+  editOne: async ({ id, date: day }, { title, time: at }) =>
+    storeTask(title, { date: day, time: at, repeat: (await readTask(id)).rule }, id),
+  renameLater: (task, { title }) => editLater(task, title),
+  changeRhythm: (task, { title, every }) => editLater(task, title, { every, until: '2999-12-31' }),
+  move: ({ id }, fields) => moveTask(id, fields.date),
+  moveLeftovers: (_task, { today }) => moveLeftoversTo(today),
+  takeOff: ({ id, seriesId }) => (seriesId ? skipOccurrence(id) : deleteTask(id)),
+  stop: ({ id }) => stopRepeating(id),
+  jump: (_task, fields) => jest.setSystemTime(new Date(`${fields.date}T09:00Z`)),
+  undo: () => useUndoHistory.getState().steps.length > 0 && undoLastStep(),
+};
+
+const allTasks = () => read((db) => selectTasks(db, DAYS[0], DAYS.at(-1)));
+
+/** Plays a step if the screens would offer it, and resolves to the task and the fields that it used. */
+async function play({ type, pick: number, ...given }, count) {
+  const tasks = await allTasks();
+  const task = tasks[number % tasks.length];
+  if (number !== undefined && !task) return null;
+  const rule = task && (await readTask(task.id)).rule;
+  const isOffered = {
+    stop: rule,
+    renameLater: rule && task.date <= rule.until,
+    changeRhythm: rule && !(rule.afterDone && task.done),
+  };
+  if (type in isOffered && !isOffered[type]) return null;
+
+  const fields = {
+    ...given,
+    title: `Task ${count}`,
+    every: (rule?.every % 4) + 1,
+    today: new Date().toISOString().slice(0, 10),
+  };
+  await SERVICES[type](task, fields);
+  return { task, fields };
+}
+
+const describeTask = (task) =>
+  [task.date, task.time || null, task.title, task.done, Boolean(task.seriesId ?? task.series)].join();
+
+const forAnyRun = (steps, check) =>
+  fc.assert(
+    fc.asyncProperty(
+      ...steps.map((kinds) => fc.array(fc.oneof(...kinds), { maxLength: 30, size: 'max' })),
+      async (...runs) => {
+        jest.setSystemTime(new Date(`${TODAY}T09:00Z`));
+        await reinstall();
+        await openDatabase();
+        await check(...runs);
+      },
+    ),
+    { numRuns: 100 },
   );
-});
+
+test('tasks, series, edits of both kinds, skips, moves and jumps of the clock match the model', () =>
+  forAnyRun([STEPS], async (steps) => {
+    const model = createModel(TODAY);
+    for (const [count, next] of steps.entries()) {
+      const played = await play(next, count);
+      if (!played) continue;
+      const twin =
+        played.task && model.tasks.find((task) => describeTask(task) === describeTask(played.task));
+      model.actions[next.type](twin, played.fields);
+
+      const { today } = model;
+      const day = { ...(await readDayTasks(today)), ...(await readOtherDays(today, { today })) };
+      expect((await allTasks()).map(describeTask).sort()).toEqual(
+        DAYS.flatMap(model.on).map(describeTask).sort(),
+      );
+      expect(day.tasks.map(({ position }) => position)).toEqual(model.on(today).map(({ order }) => order));
+      expect([day.leftoverCount, summarizeDay(day).streak]).toEqual([
+        model.leftovers().length,
+        model.streak(),
+      ]);
+    }
+  }));
+
+test('undoing any run of moves, skips, deletes and stops gives back exactly what was stored', () =>
+  forAnyRun([STEPS, UNDOABLE], async (steps, undoable) => {
+    for (const [count, next] of steps.entries()) await play(next, count);
+    forgetSteps();
+    const { profile, ...before } = disk.contents();
+    for (const next of undoable) await play(next);
+    while (useUndoHistory.getState().steps.length > 0) await undoLastStep();
+    expect(disk.contents()).toMatchObject(before);
+  }));
+
+test('an Undo among other changes never loses a tick, or gives "after it is done" a second open one', () =>
+  forAnyRun([[...STEPS, { weight: 3, arbitrary: step('undo') }]], async (steps) => {
+    const doneTasks = () => disk.rows('SELECT * FROM tasks WHERE done');
+    for (const [count, next] of steps.entries()) {
+      const before = next.type === 'undo' ? doneTasks() : [];
+      await play(next, count);
+      expect(doneTasks()).toEqual(expect.arrayContaining(before));
+      expect(
+        disk.rows(`SELECT seriesId FROM tasks JOIN seriesParts USING (seriesId)
+                   WHERE afterDone AND NOT done GROUP BY seriesId HAVING count(*) > 1`),
+      ).toEqual([]);
+    }
+  }));

@@ -89,9 +89,13 @@ export function type(label, text) {
   fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
 }
 
-/** Opens the platform's picker from a button, and picks a YYYY-MM-DD day or an HH:mm time. */
 export async function pick(buttonName, value) {
   await press(buttonName);
+  await pickValue(value);
+}
+
+/** Picks a YYYY-MM-DD day or an HH:mm time in the platform's open picker. */
+export async function pickValue(value) {
   const date = new Date(value.includes(':') ? `2027-01-06T${value}Z` : `${value}T00:00Z`);
   const picker =
     Platform.OS === 'android'
@@ -119,3 +123,10 @@ export async function chooseOption(title, option) {
 }
 
 export const testOnAndroid = (...args) => Platform.OS === 'android' && test(...args);
+
+/** Taps a shown notification, or its button. Resolves to a function that reports the same tap again. */
+export async function tapNotification(title, button) {
+  const reportAgain = await act(async () => tray.tap(title, button));
+  await settle();
+  return reportAgain;
+}

@@ -6,16 +6,35 @@ import { saveProfile } from '../../src/services/profile';
 import { saveQuest } from '../../src/services/quests';
 import { saveRecipe } from '../../src/services/recipes';
 import { planSession } from '../../src/services/sessions';
-import { saveTask } from '../../src/services/tasks';
+import { readTask, saveTask } from '../../src/services/tasks/saving';
 import { saveWorkout } from '../../src/services/workouts';
+import { PLAIN_REPEAT } from '../../src/utils/rules/repeat';
 
 export { openDatabase } from '../../src/store/database';
 
 export const TODAY = '2027-01-06';
 export const MONDAY = '2027-01-04';
 
-export const storeTask = async (title, fields, id) =>
-  (await saveTask({ title, date: TODAY, time: '', reminderMin: null, ...fields }, id)).id;
+const BLANK_TASK = {
+  date: TODAY,
+  time: '',
+  reminderMin: null,
+  keepsReminding: false,
+  important: false,
+  note: '',
+};
+
+export const taskDraft = (title, { repeat, ...fields } = {}) => ({
+  ...BLANK_TASK,
+  title,
+  repeat: repeat ? { ...PLAIN_REPEAT, ...repeat } : null,
+  ...fields,
+});
+
+export const DAILY = { repeat: { unit: 'day' } };
+
+export const storeTask = async (title, fields, id, scope = 'one') =>
+  (await saveTask(taskDraft(title, fields), id && (await readTask(id)), async () => scope)).id;
 
 export const storeQuest = (title, difficulty, id) => saveQuest({ title, difficulty, description: '' }, id);
 

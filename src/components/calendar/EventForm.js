@@ -74,9 +74,11 @@ export default function EventForm({ event, day }) {
       <TextField label={t('common.title')} autoFocus={!event} {...form.field('title')} />
       {!isCustom && <EventTimesFields form={form} />}
       <ReminderField
-        setting="notifEvents"
-        startsOn={startsOn}
-        hint={t(allDay ? 'calendar.ringsAllDay' : 'calendar.ringsEachTime')}
+        kind="event"
+        offsets={[0, 5, 10, 15, 30, 60, 1440]}
+        hasTime
+        remindersIn={() => []}
+        silence={startsOn && null}
         {...form.field('reminderMin')}
       />
       {!isCustom && (

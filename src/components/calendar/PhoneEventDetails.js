@@ -4,7 +4,7 @@ import { useMoment } from '../../store/moment';
 import { capitalize } from '../../utils/text';
 import Pill from '../common/Pill';
 import Text from '../common/Text';
-import { describeInstant } from '../reminders/describeInstant';
+import { describeInstant } from '../reminders/describe';
 
 /** An event that another app made, which this one never changes. */
 export default function PhoneEventDetails({ occurrence }) {

@@ -18,7 +18,7 @@ export default function CheckRow({
       role="checkbox"
       label={label}
       aria-checked={isChecked}
-      className={`min-h-14 flex-row items-center gap-3 py-2 ${className}`}
+      className={`min-h-12 flex-row items-center gap-3 py-2 ${className}`}
       {...props}
     >
       <CheckMark isChecked={isChecked} />

@@ -5,10 +5,10 @@ import useColors from '../../hooks/useColors';
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 
-export default function LeadCard({ className = '', children }) {
+export default function LeadCard({ isCompact = false, className = '', children }) {
   const { night, plum } = useColors();
   return (
-    <View className={`overflow-hidden rounded-lead bg-night p-5 ${className}`}>
+    <View className={`overflow-hidden rounded-lead bg-night ${isCompact ? 'p-2' : 'p-5'} ${className}`}>
       <LinearGradient
         colors={[night, plum]}
         start={TOP_LEFT}

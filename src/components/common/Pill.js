@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Icon from './Icon';
 import Text from './Text';
 
-const TINTS = {
+export const TINTS = {
   accent: 'bg-accent-tint',
   good: 'bg-good-tint',
   warm: 'bg-warm-tint',

@@ -5,13 +5,14 @@ import useLocale from '../../hooks/useLocale';
 import IconButton from './IconButton';
 import Text from './Text';
 
-function TabHeader({ title }) {
+function TabHeader({ title, actions }) {
   const { t } = useLocale();
   return (
-    <View className="flex-row items-center gap-2 px-4 py-2">
+    <View className="flex-row items-center gap-2 px-4 py-1.5">
       <Text variant="title" level={1} className="flex-1">
         {title}
       </Text>
+      {actions}
       <IconButton
         icon="settings-outline"
         label={t('settings.title')}
@@ -34,8 +35,8 @@ function InnerHeader({ title }) {
   );
 }
 
-/** The frame of every screen. One without a `title` has no header. */
-export default function Screen({ title, isTab = false, children }) {
+/** The frame of every screen. One without a `title` has no header. A tab's `actions` go before Settings. */
+export default function Screen({ title, isTab = false, actions, children }) {
   const insets = useSafeAreaInsets();
   const Header = isTab ? TabHeader : InnerHeader;
   return (
@@ -44,7 +45,7 @@ export default function Screen({ title, isTab = false, children }) {
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
     >
-      {title && <Header title={title} />}
+      {title && <Header title={title} actions={actions} />}
       <View className="flex-1">{children}</View>
     </View>
   );

@@ -23,6 +23,7 @@ export const TONES = {
   danger: 'text-danger',
   surface: 'text-surface',
   white: 'text-white',
+  night: 'text-night',
   haze: 'text-haze',
   glow: 'text-glow',
 };

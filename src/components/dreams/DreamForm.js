@@ -4,6 +4,7 @@ import { saveDream } from '../../services/dreams';
 import { HORIZONS, MAX_LINKS } from '../../utils/rules/dreams';
 import ChoiceField from '../common/form/ChoiceField';
 import Form from '../common/form/Form';
+import NoteField from '../common/form/NoteField';
 import RowsField from '../common/form/RowsField';
 import TextField from '../common/form/TextField';
 
@@ -23,7 +24,7 @@ export default function DreamForm({ dream }) {
         titleOf={(horizon) => t(`dreams.horizons.${horizon}`)}
         {...form.field('horizon')}
       />
-      <TextField multiline label={t('dreams.note')} {...form.field('note')} />
+      <NoteField label={t('dreams.note')} {...form.field('note')} />
       <RowsField form={form} name="links" scope="dreams.links" blankRow={BLANK_LINK} max={MAX_LINKS}>
         {(field) => (
           <>

@@ -7,10 +7,10 @@ import SwitchRow from '../common/form/SwitchRow';
 import SlotForm from '../common/week/SlotForm';
 import recipeCatalogue from './recipeCatalogue';
 
-export default function MealForm({ cell, defaultPeople, onClear }) {
+export default function MealForm({ cell, onClear }) {
   const { t } = useLocale();
   const today = useToday();
-  const { recipeId = null, people = defaultPeople, eaten = false } = cell.plan ?? {};
+  const { recipeId = null, people = cell.defaultPeople, eaten = false } = cell.plan ?? {};
   const form = useForm({ recipeId, people: String(people), eaten }, (draft) => planMeal(cell, draft));
 
   // Having eaten one dish says nothing about another.

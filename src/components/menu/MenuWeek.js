@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
-import { clearMeal } from '../../services/meals';
-import { MEAL_SLOTS } from '../../utils/rules/calories';
 import Button from '../common/Button';
 import SlotGrid from '../common/week/SlotGrid';
 import WeekPicker from '../common/week/WeekPicker';
-import MealForm from './MealForm';
+import mealPlanner from './mealPlanner';
 
 export default function MenuWeek({ monday, meals, defaultPeople, week }) {
   const { t } = useLocale();
@@ -36,12 +34,11 @@ export default function MenuWeek({ monday, meals, defaultPeople, week }) {
   return (
     <SlotGrid
       monday={monday}
-      slots={MEAL_SLOTS}
+      planner={mealPlanner}
+      defaults={{ defaultPeople }}
       plans={meals}
       header={header}
       detailOf={({ people, eaten }) => t(eaten ? 'menu.eatenByPeople' : 'menu.forPeople', { count: people })}
-      sheetFor={(cell, clear) => <MealForm cell={cell} defaultPeople={defaultPeople} onClear={clear} />}
-      onClear={clearMeal}
     />
   );
 }

@@ -4,7 +4,7 @@ import useBackButton from '../../hooks/useBackButton';
 import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
 import { finishOnboarding } from '../../services/lifecycle';
-import { beginArrival } from '../../store/arrival';
+import { awaitReplacement } from '../../store/arrival';
 import Button from '../common/Button';
 import FormBody from '../common/form/FormBody';
 import Icon from '../common/Icon';
@@ -29,7 +29,7 @@ export default function OnboardingSteps({ profile }) {
   const { name, icon } = STEPS[index];
 
   function step(by) {
-    beginArrival();
+    awaitReplacement();
     setIndex(index + by);
   }
   useBackButton(() => step(-1), index > 0);

@@ -5,6 +5,7 @@ import { DIFFICULTIES, QUEST_XP } from '../../utils/rules/xp';
 import DeleteButton from '../common/DeleteButton';
 import ChoiceField from '../common/form/ChoiceField';
 import Form from '../common/form/Form';
+import NoteField from '../common/form/NoteField';
 import TextField from '../common/form/TextField';
 
 const BLANK_QUEST = { title: '', difficulty: 'easy', description: '' };
@@ -25,7 +26,7 @@ export default function QuestForm({ quest }) {
         hint={isCompleted ? t('quests.locked') : t('quests.awards', { xp: QUEST_XP[form.draft.difficulty] })}
         {...form.field('difficulty')}
       />
-      <TextField multiline label={t('quests.description')} {...form.field('description')} />
+      <NoteField label={t('quests.description')} {...form.field('description')} />
       {quest && (
         <DeleteButton
           name={quest.title}

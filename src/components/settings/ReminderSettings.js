@@ -12,14 +12,14 @@ import Button from '../common/Button';
 import SwitchRow from '../common/form/SwitchRow';
 import Section from '../common/Section';
 import Text from '../common/Text';
-import { describeInstant } from '../reminders/describeInstant';
-import PermissionNotice from '../reminders/PermissionNotice';
+import { describeInstant } from '../reminders/describe';
+import ObstacleNotice from '../reminders/ObstacleNotice';
 
 export default function ReminderSettings({ profile }) {
   const locale = useLocale();
   const { t } = locale;
   const moment = useMoment();
-  const { permission, next } = useReminderStatus();
+  const { permission, obstacles, next } = useReminderStatus();
   const isAllowed = permission === 'granted';
 
   async function sendTest() {
@@ -29,12 +29,13 @@ export default function ReminderSettings({ profile }) {
 
   return (
     <Section title={t('reminders.title')}>
-      <PermissionNotice />
+      <ObstacleNotice obstacle={Object.values(obstacles).find((cause) => cause && cause !== 'switchedOff')} />
       <View>
         {SOURCES.map(({ kind, setting }) => (
           <SwitchRow
             key={kind}
             label={t(`reminders.kinds.${kind}`)}
+            hint={obstacles[kind] === 'muted' && t('reminders.mutedKind')}
             value={isAllowed && profile[setting]}
             disabled={!isAllowed}
             onChange={(isOn) => attempt(changeProfile({ [setting]: isOn }))}

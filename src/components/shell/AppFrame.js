@@ -25,19 +25,18 @@ export default function AppFrame({ children }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <View className="flex-1 bg-page">
+        <ArrivalShield className="bg-page">
           <View className="w-full max-w-120 flex-1 self-center overflow-hidden">
             <View aria-hidden={Boolean(topLayer)} collapsable={false} className="flex-1">
               {children}
-              <Toasts isCovered={Boolean(topLayer)} />
+              <Toasts />
             </View>
             {sheets.map((sheet, depth) => (
               <Sheet key={depth} {...sheet} isCovered={sheet !== topLayer} />
             ))}
             {question && <Question key={question.title} {...question} />}
-            <ArrivalShield />
           </View>
-        </View>
+        </ArrivalShield>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,20 +1,27 @@
 import { View } from 'react-native';
-import { useArrival } from '../../store/arrival';
+import { noteTouch, useArrival } from '../../store/arrival';
 
 // In a browser, a press would take the focus from the field that has just been given it.
 const keepFocus = (event) => event.preventDefault();
 
-/** Covers its parent while a layer arrives. */
-export default function ArrivalShield() {
-  const isArriving = useArrival(({ timer }) => timer !== null);
+/** Fills the window, and keeps touches from what is arriving in it. */
+export default function ArrivalShield({ className = '', children }) {
+  const closedArea = useArrival((arrival) => arrival.closedArea);
   return (
-    isArriving && (
-      <View
-        aria-hidden
-        onStartShouldSetResponder={() => true}
-        onMouseDown={keepFocus}
-        className="absolute inset-0"
-      />
-    )
+    <View
+      onStartShouldSetResponderCapture={({ nativeEvent }) => noteTouch(nativeEvent)}
+      className={`flex-1 overflow-hidden ${className}`}
+    >
+      {children}
+      {closedArea && (
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onMouseDown={keepFocus}
+          className="absolute"
+          style={closedArea}
+        />
+      )}
+    </View>
   );
 }

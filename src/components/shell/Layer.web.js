@@ -5,8 +5,7 @@ import ArrivalShield from './ArrivalShield';
 export default function Layer({ label, onClose, isCovered = false, children }) {
   return (
     <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onClose}>
-      {children}
-      <ArrivalShield />
+      <ArrivalShield>{children}</ArrivalShield>
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
@@ -14,8 +14,12 @@ export const TAB_ICONS = {
   dashboard: 'stats-chart',
 };
 
+// Below this, seven whole labels and seven 44-point targets cannot both fit.
+const ROOMY_WIDTH = 360;
+
 function Tab({ name, params, isActive, navigation }) {
   const { t } = useLocale();
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const title = t(`tabs.${name}`);
   const tone = isActive ? 'accent' : 'muted';
   return (
@@ -28,7 +32,7 @@ function Tab({ name, params, isActive, navigation }) {
       // Seven labels leave no room to grow; iOS enlarges the one that is held instead.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
-      className="h-15.5 min-w-11 grow items-center justify-center gap-0.5"
+      className={`h-15.5 grow items-center justify-center gap-0.5 ${isNarrow ? 'min-w-9' : 'min-w-11'}`}
     >
       <Icon name={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} tone={tone} />
       <Text variant="meta" tone={tone} allowFontScaling={false}>

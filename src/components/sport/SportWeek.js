@@ -1,24 +1,16 @@
 import { router } from 'expo-router';
-import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
+import useObstacle from '../../hooks/useObstacle';
 import { attempt } from '../../services/failures';
-import { clearSession, planSession, toggleSessionDone } from '../../services/sessions';
-import { SPORT_SLOTS } from '../../utils/rules/calories';
+import { toggleSessionDone } from '../../services/sessions';
 import Button from '../common/Button';
 import CheckMark from '../common/CheckMark';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import SlotForm from '../common/week/SlotForm';
 import SlotGrid from '../common/week/SlotGrid';
 import WeekPicker from '../common/week/WeekPicker';
-import workoutCatalogue from './workoutCatalogue';
-
-function SessionForm({ cell, onClear }) {
-  const form = useForm({ workoutId: cell.plan?.workoutId ?? null }, (draft) => planSession(cell, draft));
-  return (
-    <SlotForm form={form} choice={form.field('workoutId')} catalogue={workoutCatalogue} onClear={onClear} />
-  );
-}
+import ObstacleNotice from '../reminders/ObstacleNotice';
+import sportPlanner from './sportPlanner';
 
 function DoneBox({ cell }) {
   const { t } = useLocale();
@@ -41,10 +33,12 @@ function DoneBox({ cell }) {
 
 export default function SportWeek({ monday, sessions, week }) {
   const { t } = useLocale();
+  const obstacle = useObstacle(['sport']);
 
   const header = (
     <>
       <WeekPicker monday={monday} week={week} />
+      <ObstacleNotice obstacle={obstacle} />
       <Button
         kind="soft"
         icon="barbell-outline"
@@ -59,13 +53,11 @@ export default function SportWeek({ monday, sessions, week }) {
   return (
     <SlotGrid
       monday={monday}
-      slots={SPORT_SLOTS}
+      planner={sportPlanner}
       plans={sessions}
       header={header}
       detailOf={detailOf}
       accessoryFor={(cell) => <DoneBox cell={cell} />}
-      sheetFor={(cell, clear) => <SessionForm cell={cell} onClear={clear} />}
-      onClear={clearSession}
     />
   );
 }

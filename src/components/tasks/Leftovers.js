@@ -1,47 +1,50 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import useHeldRows from '../../hooks/useHeldRows';
 import useLocale from '../../hooks/useLocale';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import useToday from '../../hooks/useToday';
-import { readLeftovers } from '../../services/tasks';
+import { attempt } from '../../services/failures';
+import { readLeftovers } from '../../services/tasks/leftovers';
+import { moveLeftoversTo } from '../../services/tasks/moving';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
-import List from '../common/List';
 import Loaded from '../common/Loaded';
-import { moveAllToToday, toggle } from './taskActions';
-import TaskRow from './TaskRow';
-
-async function moveAllAndLeave() {
-  if ((await moveAllToToday()) && router.canDismiss()) router.dismissAll();
-}
+import { move } from './taskActions';
+import TasksByDay from './TasksByDay';
+import useTickedIds from './useTickedIds';
 
 export default function Leftovers() {
   const { t } = useLocale();
-  // A row ticked here stays until the review is left, so nothing jumps and a slip can be unticked.
-  const [tickedIds, setTickedIds] = useState([]);
-  const result = usePagedQuery(readLeftovers, { today: useToday(), tickedIds });
+  const today = useToday();
+  const [tickedIds, onToggle] = useTickedIds();
+  const result = usePagedQuery(readLeftovers, { today, tickedIds });
+  const [rows, holdRows] = useHeldRows(result.data?.rows);
 
-  function keepAndToggle(task) {
-    setTickedIds((ids) => (ids.includes(task.id) ? ids : [...ids, task.id]));
-    toggle(task);
+  function moveOne(task) {
+    holdRows();
+    move(task, today);
+  }
+
+  async function moveAllAndLeave() {
+    if ((await attempt(moveLeftoversTo(today))) && router.canDismiss()) router.dismissAll();
   }
 
   const moveAll = (
     <Button
       icon="today-outline"
       title={t('tasks.moveAll')}
-      disabled={result.data?.rows.every((task) => task.done)}
+      disabled={rows?.every((task) => task.done)}
       onPress={moveAllAndLeave}
-      className="mb-2"
     />
   );
   const leave = { label: t('tasks.backToToday'), onPress: () => router.back() };
   return (
     <Loaded result={result}>
-      {({ rows }) => (
-        <List
-          data={rows}
-          renderItem={({ item }) => <TaskRow task={item} isLeftover onToggle={keepAndToggle} />}
+      {() => (
+        <TasksByDay
+          tasks={rows}
+          onToggle={onToggle}
+          onMoveToToday={moveOne}
           onEndReached={result.loadMore}
           header={rows.length > 0 ? moveAll : null}
           empty={<EmptyState icon="checkmark-done-outline" text={t('tasks.noLeftovers')} action={leave} />}

@@ -1,73 +1,85 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
-import useToday from '../../hooks/useToday';
 import { useMoment } from '../../store/moment';
 import { openSheet } from '../../store/overlays';
 import { isPastDue } from '../../utils/rules/tasks';
-import { capitalize } from '../../utils/text';
-import Card from '../common/Card';
 import CheckRow from '../common/CheckRow';
+import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
-import Pill from '../common/Pill';
+import RowTime from '../common/RowTime';
 import SwipeToDelete from '../common/SwipeToDelete';
-import Text from '../common/Text';
-import { move, remove, toggle } from './taskActions';
+import { takeOffDay, toggle } from './taskActions';
 import TaskOptions from './TaskOptions';
+import useTaskMarks from './useTaskMarks';
 
-/** In the review of leftovers a row names its day, and offers to move to today. */
-function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = toggle }) {
+const MARK_WIDTH = 16;
+const MARKS_ABREAST = 2;
+
+/** It keeps the room of a bell that has gone, or a tick could rewrap the title and shift the rows below. */
+function Marks({ marks }) {
+  const [most, setMost] = useState(marks.length);
+  if (marks.length > most) setMost(marks.length);
+  return (
+    most > 0 && (
+      <View
+        className="flex-row-reverse flex-wrap gap-0.5"
+        style={{ width: MARK_WIDTH * Math.min(most, MARKS_ABREAST) }}
+      >
+        {marks.map(({ icon, tone }) => (
+          <Icon key={icon} name={icon} size={14} tone={tone} />
+        ))}
+      </View>
+    )
+  );
+}
+
+/** `isAway` is for a list other than the task's own day. With `onMoveToToday` it has a button for that. */
+function TaskRow({
+  task,
+  isAway = false,
+  isNext = false,
+  isHighlighted = false,
+  onToggle = toggle,
+  onMoveToToday,
+}) {
   const { t, format } = useLocale();
-  const today = useToday();
-  const isDone = task.done;
-  // A late task keeps the room for its pill once it is ticked, and so its height.
-  const hasLateRoom = useMoment((moment) => !isLeftover && isPastDue(task, moment.today, moment.time));
+  const marks = useTaskMarks(task);
+  const isLate = useMoment(({ today, time }) => !isAway && !task.done && isPastDue(task, today, time));
 
-  const when = [
-    isLeftover && capitalize(format.relativeDay(today, task.date)),
-    task.time && format.time(task.time),
-  ]
-    .filter(Boolean)
-    .join(', ');
-  const reminder = task.reminderMin !== null && t(`reminders.offsets.${task.reminderMin}`);
-  const late = hasLateRoom && !isDone && t('tasks.late');
-  const showOptions = () => openSheet(task.title, <TaskOptions task={task} />);
+  const time = task.time && format.time(task.time);
+  const status = (isLate && 'late') || (isNext && 'next');
+  const label = [task.title, time, ...marks.map((mark) => mark.label), status && t(`tasks.${status}`)];
+  const showOptions = () => openSheet(task.title, <TaskOptions task={task} isAway={isAway} />);
 
   return (
-    <SwipeToDelete onDelete={() => remove(task)}>
-      <Card className="flex-row items-center pr-1">
-        {isHighlighted && <View className="absolute inset-0 rounded-card border-2 border-accent" />}
+    <SwipeToDelete
+      icon={task.seriesId ? 'play-skip-forward-outline' : 'trash-outline'}
+      onDelete={() => takeOffDay(task)}
+    >
+      <View className={`flex-row items-center ${isHighlighted ? 'bg-accent-tint' : 'bg-surface'}`}>
         <CheckRow
           title={task.title}
-          label={[task.title, when, reminder, late].filter(Boolean).join(', ')}
-          isChecked={isDone}
+          label={label.filter(Boolean).join(', ')}
+          isChecked={task.done}
           onPress={() => onToggle(task)}
           onLongPress={showOptions}
-          className="flex-1 self-stretch pl-4"
-        >
-          {(when !== '' || hasLateRoom) && (
-            <View className="min-h-5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-              {when !== '' && (
-                <Text variant="label" tone="muted">
-                  {when}
-                </Text>
-              )}
-              {reminder && <Pill icon="notifications" text={reminder} />}
-              {hasLateRoom && (
-                <View className="min-h-5 min-w-20 items-start">
-                  {late && <Pill tone="warm" text={late} />}
-                  {when === '' && !late && <Pill tone="good" text={t('tasks.done')} />}
-                </View>
-              )}
+          trailing={
+            <View className="flex-row items-center gap-0.5">
+              <Marks marks={marks} />
+              {time && <RowTime text={time} status={status} />}
             </View>
-          )}
-        </CheckRow>
-        {isLeftover && (
+          }
+          className="flex-1 self-stretch pl-3.5"
+        />
+        {onMoveToToday && (
           <IconButton
             icon="today-outline"
             tone="accent"
             label={t('tasks.moveTitleToToday', { title: task.title })}
-            onPress={() => move(task, today)}
+            disabled={task.done}
+            onPress={() => onMoveToToday(task)}
+            className={task.done ? 'opacity-0' : ''}
           />
         )}
         <IconButton
@@ -76,7 +88,7 @@ function TaskRow({ task, isLeftover = false, isHighlighted = false, onToggle = t
           label={t('tasks.options', { title: task.title })}
           onPress={showOptions}
         />
-      </Card>
+      </View>
     </SwipeToDelete>
   );
 }

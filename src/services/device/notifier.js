@@ -82,6 +82,14 @@ export const Notifier = {
     }
   },
 
+  /** The kinds whose channel is switched off in Android's settings, which the permission does not tell. */
+  async mutedKinds() {
+    const channels = IS_ANDROID ? await Notifications.getNotificationChannelsAsync() : [];
+    return channels
+      .filter(({ importance }) => importance === Notifications.AndroidImportance.NONE)
+      .map(({ id }) => id);
+  },
+
   /** A force stop cancels Android's alarms but leaves them listed as pending, so a launch sets them again. */
   async rearm() {
     if (!IS_ANDROID) return;

@@ -67,6 +67,7 @@ export const Notifier = {
   },
 
   // A page has no channels, buttons or system alarms.
+  mutedKinds: async () => [],
   async describeKinds() {},
   async rearm() {},
 

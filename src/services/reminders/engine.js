@@ -11,6 +11,7 @@ import { attempt } from '../failures';
 import { recordAnswer } from './log';
 import { runPass } from './pass';
 import { sourceOf, SOURCES } from './sources';
+import { APP_KIND, appNotification, TEST_ID } from './wording';
 
 // Long enough for the screen to draw first, and for a burst of ticks to share one pass.
 const PASS_DELAY_MS = 120;
@@ -25,7 +26,7 @@ async function describeKinds() {
   const { language, t } = currentLocale();
   if (describedIn === language) return;
   await Notifier.describeKinds(
-    SOURCES.map(({ kind, buttons = {} }) => ({
+    [...SOURCES, { kind: APP_KIND }].map(({ kind, buttons = {} }) => ({
       kind,
       name: t(`reminders.kinds.${kind}`),
       buttons: Object.keys(buttons).map((action) => ({
@@ -37,30 +38,42 @@ async function describeKinds() {
   describedIn = language;
 }
 
-const updateReminders = () =>
+const updateReminders = (pass = runPass) =>
   inTurn(async () => {
     await describeKinds();
-    await runPass();
+    await pass();
   });
 
 /** The write of a notification's button, made once however often the phone reports the tap. */
 async function pressButton(action, reminder) {
   const source = sourceOf(reminder.kind);
   await write(source.topics, async (db) => {
-    const now = readNow();
-    if (await recordAnswer(db, reminder, now)) await source.buttons[action](db, reminder, now);
+    const moment = readMoment();
+    if (await recordAnswer(db, reminder, moment.now)) await source.buttons[action](db, reminder, moment);
   });
 }
 
 /** Keeps the phone's reminders in line with the data, until the returned function is called. */
 export function startReminders({ onOpen }) {
+  // A tick concerns only tasks, so what was worked out for events and sport is used again.
+  const known = new Map();
+  const outdatedKinds = new Set();
   let timer = null;
-  function updateSoon() {
+
+  function passOverOutdated() {
+    outdatedKinds.forEach((kind) => known.delete(kind));
+    outdatedKinds.clear();
+    return runPass(known);
+  }
+
+  function updateSoon(sources) {
+    sources.forEach(({ kind }) => outdatedKinds.add(kind));
     timer ??= setTimeout(() => {
       timer = null;
-      updateReminders();
+      updateReminders(passOverOutdated);
     }, PASS_DELAY_MS);
   }
+  const updateAllSoon = () => updateSoon(SOURCES);
 
   async function respond(action, reminder) {
     if (reminder.itemId) {
@@ -73,15 +86,17 @@ export function startReminders({ onOpen }) {
   }
 
   const stops = [
-    onChange(['foreground', 'profile', ...SOURCES.flatMap(({ topics }) => topics)], updateSoon),
-    usePreferences.subscribe(updateSoon),
+    ...SOURCES.map((source) => onChange(source.topics, () => updateSoon([source]))),
+    onChange(['foreground', 'profile'], updateAllSoon),
+    usePreferences.subscribe(updateAllSoon),
     useMoment.subscribe((moment, before) => {
-      if (moment.zone !== before.zone || moment.today !== before.today) updateSoon();
+      const wasSetBack = moment.now < before.now;
+      if (wasSetBack || moment.zone !== before.zone || moment.today !== before.today) updateAllSoon();
     }),
-    Notifier.listen({ onRing: updateSoon, onResponse: respond }),
+    Notifier.listen({ onRing: updateAllSoon, onResponse: respond }),
   ];
   inTurn(() => Notifier.rearm());
-  updateSoon();
+  updateAllSoon();
   return () => {
     stops.forEach((stop) => stop());
     clearTimeout(timer);
@@ -96,18 +111,6 @@ export async function allowReminders() {
   await updateReminders();
 }
 
-export async function sendTestReminder() {
-  const { t } = currentLocale();
-  const { now, today } = readMoment();
-  await Notifier.schedule({
-    id: 'test',
-    kind: 'event',
-    itemId: '',
-    day: today,
-    fireAt: now + TEST_DELAY_MS,
-    title: t('reminders.test.title'),
-    body: t('reminders.test.body'),
-  });
-}
+export const sendTestReminder = () => Notifier.schedule(appNotification(TEST_ID, readNow() + TEST_DELAY_MS));
 
 export const cancelAllReminders = () => inTurn(() => Notifier.cancelAll());

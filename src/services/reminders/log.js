@@ -1,7 +1,9 @@
 // What was handed to the phone and what has rung. Without it, a reminder would ring again
-// when a flight west or a corrected clock puts its time back in the future.
-import { write } from '../../store/database';
+// when a flight west puts its clock time back in the future.
+import { read, write } from '../../store/database';
 import { DAY_MS } from '../../utils/days';
+import { byId } from '../../utils/records';
+import { findRung, rangTooSoon } from '../../utils/rules/reminders';
 import { SLACK_DAYS } from './nearestRows';
 import { sourceOf } from './sources';
 
@@ -10,14 +12,24 @@ const KEPT_MS = 30 * DAY_MS;
 
 const toEntry = ({ id, kind, itemId, fireAt }, state) => ({ id, kind, itemId, fireAt, state });
 
-export async function selectLog(db, now) {
-  const rung = await db.all(
-    "SELECT id FROM reminderLog WHERE state IN ('rung', 'answered') AND fireAt > ?",
-    now - SLACK_DAYS * DAY_MS,
+/** The log, set against what the phone holds and shows. `owed` entries were taken as rung by a wrong clock. */
+export async function readLog({ pending, shown, now }) {
+  const [handedOver, earlier] = await read((db) =>
+    Promise.all([
+      db.all("SELECT * FROM reminderLog WHERE state = 'pending'"),
+      db.all(
+        "SELECT * FROM reminderLog WHERE state IN ('rung', 'answered') AND fireAt > ?",
+        now - SLACK_DAYS * DAY_MS,
+      ),
+    ]),
   );
+  const rung = findRung({ handedOver, pending, now });
+  const trulyRung = [...earlier, ...rung, ...shown].filter((entry) => !rangTooSoon(entry, now));
   return {
-    handedOver: await db.all("SELECT * FROM reminderLog WHERE state = 'pending'"),
-    rungIds: rung.map(({ id }) => id),
+    handedOver,
+    rung,
+    owed: earlier.filter((entry) => rangTooSoon(entry, now)),
+    rungIds: [...byId(trulyRung).keys()],
   };
 }
 
@@ -30,10 +42,10 @@ const storeNotifIds = (db, kind, reminders) =>
   );
 
 /** Brings the log, and each item's `notifId`, in line with what the phone now holds. */
-export async function recordPass({ handedOver, rung, held, now }) {
-  const loggedAt = new Map(handedOver.map(({ id, fireAt }) => [id, fireAt]));
-  const gone = handedOver.filter(({ id }) => !held.has(id));
-  const added = [...held.values()].filter(({ id, fireAt }) => loggedAt.get(id) !== fireAt);
+export async function recordPass({ handedOver, rung, owed }, held, now) {
+  const [loggedById, heldById] = [handedOver, held].map(byId);
+  const gone = [...owed, ...handedOver.filter(({ id }) => !heldById.has(id))];
+  const added = held.filter(({ id, fireAt }) => loggedById.get(id)?.fireAt !== fireAt);
   const changed = [...gone, ...added, ...rung];
   if (changed.length === 0) return;
 
@@ -56,7 +68,8 @@ export async function recordPass({ handedOver, rung, held, now }) {
 /** Resolves to false if this reminder has been answered before. */
 export async function recordAnswer(db, reminder, now) {
   if ((await db.find('reminderLog', reminder.id))?.state === 'answered') return false;
-  const fireAt = Math.max(now, reminder.fireAt);
+  // The answer to an old reminder must outlast the next clean-up too.
+  const fireAt = Math.max(now - SLACK_DAYS * DAY_MS, reminder.fireAt);
   await db.putAll('reminderLog', [toEntry({ ...reminder, fireAt }, 'answered')]);
   await storeNotifIds(db, reminder.kind, [reminder]);
   return true;

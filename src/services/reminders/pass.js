@@ -1,44 +1,64 @@
 // One pass: work out the plan from the database, compare it with what the phone holds, apply the difference.
 import { read } from '../../store/database';
 import { readMoment } from '../../store/moment';
-import { currentLocale } from '../../store/preferences';
-import { useReminderStatus } from '../../store/reminderStatus';
-import { findRung, MAX_PENDING, planReminders, reminderChanges } from '../../utils/rules/reminders';
-import { capitalize } from '../../utils/text';
-import { clockAt } from '../../utils/zones';
+import { publishReminderStatus } from '../../store/reminderStatus';
+import {
+  MAX_PENDING,
+  obstacleTo,
+  rangTooSoon,
+  reminderChanges,
+  waitingReminders,
+} from '../../utils/rules/reminders';
 import { Notifier } from '../device/notifier';
-import { selectProfile } from '../profile';
-import { recordPass, selectLog } from './log';
+import { readProfile } from '../profile';
+import { readLog, recordPass } from './log';
 import { sourceOf, SOURCES } from './sources';
+import { appNotification, TEST_ID, withBody } from './wording';
 
-// The test notification has no item, and is left alone.
-const isForItem = (reminder) => Boolean(reminder.itemId);
+const TOP_UP_DELAY_MS = 10_000;
 
-async function selectCandidates(db, context) {
-  const profile = await selectProfile(db);
-  const candidates = [];
-  for (const source of SOURCES.filter(({ setting }) => profile[setting])) {
-    for (const reminder of await source.candidates(db, { ...context, profile })) {
-      candidates.push({ ...reminder, kind: source.kind });
-    }
-  }
-  return candidates;
+const isForItem = ({ itemId }) => Boolean(itemId);
+const isPlanned = ({ id }) => id !== TEST_ID;
+
+async function readObstacles(profile) {
+  const permission = await Notifier.permission();
+  const mutedKinds = await Notifier.mutedKinds();
+  const obstacles = Object.fromEntries(
+    SOURCES.map(({ kind, setting }) => [
+      kind,
+      obstacleTo({ permission, isSwitchedOn: profile[setting], isMuted: mutedKinds.includes(kind) }),
+    ]),
+  );
+  publishReminderStatus({ permission, obstacles });
+  return obstacles;
 }
 
-async function selectOutdated(db, shown) {
+// Each source takes a turn of its own, so that a tick never waits for all three.
+async function readCandidates(state, known) {
+  const lists = [];
+  for (const { kind, candidates } of SOURCES) {
+    if (!known.has(kind)) known.set(kind, await read((db) => candidates(db, state)));
+    lists.push(known.get(kind).map((reminder) => ({ ...reminder, kind })));
+  }
+  return lists.flat();
+}
+
+async function readOutdated(shown, now) {
   const outdated = [];
   for (const reminder of shown) {
-    if (!(await sourceOf(reminder.kind).isCurrent(db, reminder))) outdated.push(reminder);
+    const mayHold = isForItem(reminder) && !rangTooSoon(reminder, now);
+    if (!mayHold || !(await read((db) => sourceOf(reminder.kind).isCurrent(db, reminder)))) {
+      outdated.push(reminder);
+    }
   }
   return outdated;
 }
 
-/** Worded from the day on which it rings, so that "tomorrow" is true when it is read. */
-function withBody({ time, ...reminder }, zone) {
-  if (reminder.body) return reminder;
-  const { t, format } = currentLocale();
-  const day = format.relativeDay(clockAt(reminder.fireAt, zone).day, reminder.day);
-  return { ...reminder, body: capitalize(time ? t('days.at', { day, time: format.time(time) }) : day) };
+/** The nearest reminders and, when more are waiting, a last notification that asks to open the app. */
+function planFrom(waiting, zone) {
+  const plan = waiting.slice(0, MAX_PENDING).map((reminder) => withBody(reminder, zone));
+  if (waiting.length <= MAX_PENDING) return plan;
+  return [...plan, appNotification('topUp', plan.at(-1).fireAt + TOP_UP_DELAY_MS)];
 }
 
 /** Tries every change even when some fail, and returns what the phone then holds. */
@@ -54,37 +74,41 @@ async function applyChanges({ pending, toCancel, toSchedule, toDismiss }) {
   });
   await tryEach(toDismiss, ({ id }) => Notifier.dismiss(id));
   // A failed cancellation still takes a place, and going over the limit can silence every reminder on iOS.
-  await tryEach(toSchedule.slice(0, Math.max(0, MAX_PENDING - held.size)), async (reminder) => {
+  await tryEach(toSchedule.slice(0, Math.max(0, MAX_PENDING + 1 - held.size)), async (reminder) => {
     if (await Notifier.schedule(reminder)) held.set(reminder.id, reminder);
   });
   return { held, failures };
 }
 
-export async function runPass() {
-  const permission = await Notifier.permission();
-  useReminderStatus.setState({ permission });
-  const pending = (await Notifier.pending()).filter(isForItem);
-  const shown = (await Notifier.shown()).filter(isForItem);
+/** `known` holds, by kind, the candidates that no change has outdated since an earlier pass. */
+export async function runPass(known = new Map()) {
+  const profile = await readProfile();
+  const obstacles = await readObstacles(profile);
+  const pending = (await Notifier.pending()).filter(isPlanned);
+  const shown = (await Notifier.shown()).filter(isPlanned);
 
   // Read after the phone's lists, so that whatever rang meanwhile already lies in the past.
   const moment = readMoment();
   const { now, zone } = moment;
-  const { log, candidates, toDismiss } = await read(async (db) => ({
-    log: await selectLog(db, now),
-    candidates: permission === 'granted' ? await selectCandidates(db, { ...moment, pending }) : [],
-    toDismiss: await selectOutdated(db, shown),
-  }));
-
-  const rung = findRung({ handedOver: log.handedOver, pending, shown, now });
-  const rungIds = new Set([...log.rungIds, ...[...rung, ...shown].map(({ id }) => id)]);
-  const plan = planReminders({ candidates, pending, rungIds, now }).map((next) => withBody(next, zone));
+  const log = await readLog({ pending, shown, now });
+  const { rungIds } = log;
+  const candidates = await readCandidates({ ...moment, profile, pending, rungIds }, known);
+  const waiting = waitingReminders({ candidates, pending, rungIds, now });
+  const plan = planFrom(
+    waiting.filter(({ kind }) => !obstacles[kind]),
+    zone,
+  );
 
   const { held, failures } = await applyChanges({
     pending,
-    toDismiss,
+    toDismiss: await readOutdated(shown, now),
     ...reminderChanges({ plan, pending, now }),
   });
-  await recordPass({ handedOver: log.handedOver, rung, held, now });
-  useReminderStatus.setState({ next: plan.find(({ id }) => held.has(id)) ?? null });
+  publishReminderStatus({
+    rungIds,
+    blockedKinds: [...new Set(waiting.map(({ kind }) => kind))].filter((kind) => obstacles[kind]),
+    next: plan.find(({ id }) => held.has(id)) ?? null,
+  });
+  await recordPass(log, [...held.values()].filter(isForItem), now);
   if (failures.length > 0) throw failures[0];
 }

@@ -2,10 +2,10 @@
 //   kind, table   what its reminders are called, and where their `notifId` is stored
 //   topics        the writes that can change them
 //   setting       the profile's switch for them
-//   candidates    (db, { now, zone, today, profile, pending }) => its nearest reminders, and possibly more,
+//   candidates    (db, { now, zone, today, profile, pending, rungIds }) => its nearest reminders, and possibly more,
 //                 each { id, itemId, title, day, time, fireAt } or one of `pending`, to keep as it is
 //   isCurrent     (db, reminder) => whether one that has rung still holds
-//   buttons       action => (db, reminder, now) => the write that the button makes
+//   buttons       action => (db, reminder, moment) => the write that the button makes
 import { eventReminders } from './eventReminders';
 import { sportReminders } from './sportReminders';
 import { taskReminders } from './taskReminders';

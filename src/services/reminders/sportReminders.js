@@ -1,3 +1,4 @@
+import { slotTime } from '../../utils/rules/calories';
 import { instantAt } from '../../utils/zones';
 import { SESSIONS_WITH_WORKOUT } from '../sessions';
 import { selectNearestRows } from './nearestRows';
@@ -18,7 +19,7 @@ export const sportReminders = {
   async candidates(db, { zone, today, profile }) {
     const sessions = await selectNearestRows(db, OPEN_SESSIONS, today);
     return sessions.map(({ id, date, slot, name }) => {
-      const time = slot === 'morning' ? profile.morningTime : profile.eveningTime;
+      const time = slotTime(slot, profile);
       return {
         id: `sport/${id}/${time}`,
         itemId: id,

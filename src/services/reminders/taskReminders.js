@@ -1,63 +1,73 @@
-import { MINUTE_MS } from '../../utils/days';
-import { LATE_DELIVERY_MS, ringInstant, SNOOZE_MINUTES } from '../../utils/rules/reminders';
-import { instantAt } from '../../utils/zones';
+import { addDays, DAY_MINUTES, LAST_DAY, MINUTE_MS } from '../../utils/days';
+import { byId } from '../../utils/records';
+import { untouchedOccurrences } from '../../utils/rules/occurrences';
+import { LATE_DELIVERY_MS, leadDays, nearestOfSeries, SNOOZE_MINUTES } from '../../utils/rules/reminders';
+import { ringIdPrefix, RUN_MINUTES, taskRings } from '../../utils/rules/taskRings';
+import { selectRepeats } from '../tasks/range';
+import { selectWithSeries } from '../tasks/storedSeries';
+import { flipDone } from '../tasks/ticking';
+import { TASK_ROWS } from '../tasks/topics';
 import { selectNearestRows } from './nearestRows';
 
-const COLUMNS = 'id, title, date, time, reminderMin, snoozedUntil';
+const STORED = { columns: 'id, title, date, time, reminderMin, keepsReminding, snoozedUntil', from: 'tasks' };
+const BY_OWN_DAY = { ...STORED, where: 'done = 0 AND reminderMin IS NOT NULL', dayColumn: 'date' };
+const BY_WARNING_DAY = {
+  ...STORED,
+  where: `done = 0 AND reminderMin >= ${DAY_MINUTES}`,
+  dayColumn: "date(date, -reminderMin || ' minutes')",
+};
 
-const idPrefix = (task) => `task/${task.id}/${task.date}T${task.time}/`;
+const holdsFor = (task, reminder) =>
+  task !== null && !task.done && reminder.id.startsWith(ringIdPrefix(task));
 
-const reminderFor = (task, variant, fireAt) => ({
-  id: idPrefix(task) + variant,
-  itemId: task.id,
-  title: task.title,
-  day: task.date,
-  time: task.time,
-  fireAt,
-});
+async function storedCandidates(db, { now, zone, today }) {
+  const lists = await Promise.all([
+    selectNearestRows(db, BY_OWN_DAY, today),
+    selectNearestRows(db, BY_WARNING_DAY, today),
+    db.all(
+      `SELECT ${STORED.columns} FROM tasks WHERE snoozedUntil > ?`,
+      now - LATE_DELIVERY_MS - RUN_MINUTES.at(-1) * MINUTE_MS,
+    ),
+  ]);
+  return [...byId(lists.flat()).values()].flatMap((task) => taskRings(task, zone));
+}
 
-async function isCurrent(db, reminder) {
-  const task = await db.find('tasks', reminder.itemId);
-  return task !== null && !task.done && reminder.id.startsWith(idPrefix(task));
+async function untouchedCandidates(db, state) {
+  const from = addDays(state.today, -1);
+  const { parts, touchedIds } = await selectRepeats(db, from, LAST_DAY);
+  const ringing = parts.filter(({ reminderMin }) => reminderMin !== null);
+  const ringsUpTo = (day) =>
+    ringing
+      .flatMap((part) => [
+        ...untouchedOccurrences(part, touchedIds, from, addDays(day, leadDays(part.reminderMin))),
+      ])
+      .flatMap((task) => taskRings(task, state.zone));
+  return nearestOfSeries(ringsUpTo, state);
 }
 
 export const taskReminders = {
   kind: 'task',
   table: 'tasks',
-  topics: ['tasks'],
+  topics: TASK_ROWS,
   setting: 'notifTasks',
-  isCurrent,
 
-  async candidates(db, { now, zone, today }) {
-    const timed = await selectNearestRows(
-      db,
-      { columns: COLUMNS, from: 'tasks', where: 'done = 0 AND reminderMin IS NOT NULL', dayColumn: 'date' },
-      today,
-    );
-    const snoozed = await db.all(
-      `SELECT ${COLUMNS} FROM tasks WHERE snoozedUntil > ?`,
-      now - LATE_DELIVERY_MS,
-    );
-    return [
-      ...timed.map((task) => {
-        const startsAt = instantAt(task.date, task.time, zone);
-        return reminderFor(task, task.reminderMin, ringInstant(startsAt, task.reminderMin, zone));
-      }),
-      ...snoozed.map((task) => reminderFor(task, `snoozed-${task.snoozedUntil}`, task.snoozedUntil)),
-    ];
-  },
+  candidates: async (db, state) => [
+    ...(await storedCandidates(db, state)),
+    ...(await untouchedCandidates(db, state)),
+  ],
+
+  isCurrent: async (db, reminder) => holdsFor((await selectWithSeries(db, reminder.itemId)).task, reminder),
 
   buttons: {
-    done: (db, { itemId }, now) =>
-      db.run(
-        'UPDATE tasks SET done = 1, doneAt = ?, snoozedUntil = NULL WHERE id = ? AND done = 0',
-        now,
-        itemId,
-      ),
+    async done(db, { itemId }, moment) {
+      const found = await selectWithSeries(db, itemId, moment.today);
+      if (found.task?.done === false) await flipDone(db, found, moment);
+    },
 
-    async snooze(db, reminder, now) {
-      if (!(await isCurrent(db, reminder))) return;
-      await db.update('tasks', reminder.itemId, { snoozedUntil: now + SNOOZE_MINUTES * MINUTE_MS });
+    async snooze(db, reminder, { now }) {
+      const { task } = await selectWithSeries(db, reminder.itemId);
+      if (!holdsFor(task, reminder)) return;
+      await db.putAll('tasks', [{ ...task, snoozedUntil: now + SNOOZE_MINUTES * MINUTE_MS }]);
     },
   },
 };

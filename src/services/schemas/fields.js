@@ -5,7 +5,7 @@ import { currentLocale } from '../../store/preferences';
 import { isDay, isTime } from '../../utils/days';
 import { readNumber } from '../../utils/numbers';
 import { REMINDER_OFFSETS } from '../../utils/rules/reminders';
-import { characterCount } from '../../utils/text';
+import { characterCount, FIELD_CAPACITY, isVisible } from '../../utils/text';
 import { InvalidDraftError } from '../failures';
 
 export function parseDraft(schema, draft) {
@@ -19,6 +19,26 @@ export function parseDraft(schema, draft) {
   throw new InvalidDraftError(problems);
 }
 
+const MAX_LIST_ITEMS = 100;
+
+/** Parses a draft for each item of a pasted list. A problem names its item, and shows under the field at `path`. */
+export function parseList(schema, items, draftOf, path) {
+  if (items.length > MAX_LIST_ITEMS) {
+    const values = { max: MAX_LIST_ITEMS, length: items.length };
+    throw new InvalidDraftError({ [path]: { key: 'tooManyItems', values } });
+  }
+  const result = z.array(schema).safeParse(items.map(draftOf));
+  if (result.success) return result.data;
+  const [
+    {
+      path: [index],
+      message,
+      params,
+    },
+  ] = result.error.issues;
+  throw new InvalidDraftError({ [path]: { key: message, values: params, item: index + 1 } });
+}
+
 /** `causes` names the other fields whose change can mend the problem, and so takes it off the screen. */
 export function refuse(context, message, { params, path, causes } = {}) {
   context.addIssue({ code: 'custom', message, params, path, causes });
@@ -29,6 +49,7 @@ const isBlank = (value) => value.trim() === '';
 
 const limitedText = (max, tidy) =>
   z.string().transform((typed, context) => {
+    if (typed.length >= FIELD_CAPACITY) return refuse(context, 'farTooLong', { params: { max } });
     const text = tidy(typed).trim();
     const length = characterCount(text);
     return length > max ? refuse(context, 'tooLong', { params: { max, length } }) : text;
@@ -37,9 +58,7 @@ const limitedText = (max, tidy) =>
 // SQLite would cut a text at a NUL character, so none gets through.
 export const optionalLine = (max = 120) => limitedText(max, (typed) => typed.replace(/[\0\t\r\n]+/g, ' '));
 
-const SOMETHING_VISIBLE = /[^\s\u200b-\u200f\u2060]/;
-
-export const line = () => optionalLine().refine((text) => SOMETHING_VISIBLE.test(text), 'required');
+export const line = () => optionalLine().refine(isVisible, 'required');
 
 export const paragraphs = () => limitedText(20_000, (typed) => typed.replaceAll('\0', ''));
 

@@ -9,7 +9,9 @@ export const INTENSITIES = Object.keys(KCAL_PER_MINUTE);
 
 export const kcalBurnedBy = ({ durationMin, intensity }) => durationMin * KCAL_PER_MINUTE[intensity];
 
-const isEaten = (meal, today) => meal.eaten || meal.date < today;
+export const slotTime = (slot, profile) => (slot === 'morning' ? profile.morningTime : profile.eveningTime);
+
+export const isEaten = (meal, today) => meal.eaten || meal.date < today;
 
 /** One day's figures, from its meals and sessions. A meal is one serving, however many people share it. */
 export function dayFigures({ date, meals, sessions, target, today }) {

@@ -1,4 +1,5 @@
-import { addDays } from '../days';
+import { addDays, MONDAY, SATURDAY, weekdayAfter } from '../days';
+import { agreeOn, ascending } from '../records';
 
 /** Whole percent of a day's tasks that are done. Rounding never makes a started day empty or complete. */
 export function dayPercent({ doneCount, total }) {
@@ -9,13 +10,55 @@ export function dayPercent({ doneCount, total }) {
 
 export const isFinished = ({ doneCount, total }) => total > 0 && doneCount === total;
 
+export const progressOf = (date, tasks) => ({
+  date,
+  total: tasks.length,
+  doneCount: tasks.filter(({ done }) => done).length,
+});
+
 export function isPastDue(task, today, time) {
   return task.date < today || (task.date === today && task.time !== null && task.time < time);
 }
 
-/** The first timed task still to come, from a day's tasks in display order. */
-export const nextTimedTask = (tasks, today, time) =>
-  tasks.find((task) => task.time !== null && !task.done && !isPastDue(task, today, time));
+/** By day; within it by time, then untimed ones, important first; otherwise as they were added. */
+export const displayOrder = ascending(
+  ({ date }) => date,
+  ({ time }) => time ?? '24:00',
+  ({ important }) => !important,
+  ({ position }) => position,
+);
 
-/** Tomorrow, or the day after its own for a task that is still ahead. */
-export const postponedDay = (task, today) => addDays(task.date > today ? task.date : today, 1);
+/** The days that most tasks are put off to, as [name, day], each day once. */
+export const nearDays = (today) =>
+  Object.entries({
+    today,
+    tomorrow: addDays(today, 1),
+    saturday: weekdayAfter(today, SATURDAY),
+    monday: weekdayAfter(today, MONDAY),
+  })
+    .filter(([, day], index, all) => all.findIndex(([, other]) => other === day) === index)
+    .sort(ascending(([, day]) => day));
+
+/** Where a task can be moved in one tap. For one that is still ahead, "tomorrow" becomes the day after its own. */
+export const moveTargets = ({ date }, today) =>
+  nearDays(today)
+    .map(([name, day]) => (name === 'tomorrow' && date > today ? ['nextDay', addDays(date, 1)] : [name, day]))
+    .filter(([, day]) => day !== date);
+
+/** A task with other `fields`. A snooze lasts only while the reminder that was snoozed stays as it was. */
+export function withFields(task, fields) {
+  const changed = { ...task, ...fields };
+  return agreeOn(['date', 'time', 'reminderMin'], task, changed)
+    ? changed
+    : { ...changed, snoozedUntil: null };
+}
+
+/** The figures at the head of a day. Today joins the streak with its first tick, and cannot break it. */
+export function summarizeDay({ day, today, tasks, week, streakBefore, todayCounts }) {
+  const progress = progressOf(day, tasks);
+  return {
+    progress,
+    week: week.map((other) => (other.date === day ? progress : other)),
+    streak: streakBefore + (day === today ? Math.min(1, progress.doneCount) : todayCounts),
+  };
+}

@@ -1,11 +1,12 @@
 import { useEffect, useRef } from 'react';
+import Clearable from './Clearable';
 import Field, { inputFrame } from './Field';
 
 // The browser gives a half-typed date or time as '', which would pass for "none".
 const HALF_TYPED = '?';
 
 /** The browser's own date or time input. */
-export default function DateTimeField({ mode, value, onChange, onKeyDown, ...field }) {
+export default function DateTimeField({ mode, value, onChange, clearLabel, onKeyDown, ...field }) {
   const { label, error } = field;
   const input = useRef(null);
 
@@ -21,17 +22,19 @@ export default function DateTimeField({ mode, value, onChange, onKeyDown, ...fie
 
   return (
     <Field {...field}>
-      <input
-        ref={input}
-        type={mode}
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        value={value === HALF_TYPED ? '' : value}
-        onChange={report}
-        onKeyUp={report}
-        onKeyDown={onKeyDown}
-        className={`w-full min-w-0 font-regular text-input text-body outline-accent dark:scheme-dark ${inputFrame(error)}`}
-      />
+      <Clearable clearLabel={clearLabel} value={value} onChange={onChange}>
+        <input
+          ref={input}
+          type={mode}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={value === HALF_TYPED ? '' : value}
+          onChange={report}
+          onKeyUp={report}
+          onKeyDown={onKeyDown}
+          className={`w-full min-w-0 font-regular text-input text-body outline-accent dark:scheme-dark ${inputFrame(error)}`}
+        />
+      </Clearable>
     </Field>
   );
 }

@@ -3,11 +3,11 @@ import { AccessibilityInfo, View } from 'react-native';
 import Text from '../Text';
 import { RevealContext } from './FormBody';
 
-export const inputFrame = (error) =>
-  `min-h-14 rounded-field border bg-surface px-4 ${error ? 'border-danger' : 'border-edge'}`;
+export const inputFrame = (error, isCompact) =>
+  `rounded-field border bg-surface ${isCompact ? 'min-h-11 px-3' : 'min-h-14 px-4'} ${error ? 'border-danger' : 'border-edge'}`;
 
-/** A label and a `lead` line above a control, and its error or hint below. A `focusRequest` brings an error to notice. */
-export default function Field({ label, lead, error, hint, focusRequest, className = '', children }) {
+/** A label above a control, and its error or hint below. A `focusRequest` brings an error to notice. */
+export default function Field({ label, error, hint, focusRequest, className = '', children }) {
   const frame = useRef(null);
   const reveal = use(RevealContext);
 
@@ -24,7 +24,6 @@ export default function Field({ label, lead, error, hint, focusRequest, classNam
           {label}
         </Text>
       )}
-      {lead && <Text>{lead}</Text>}
       {children}
       {error && (
         <Text role="alert" tone="danger">

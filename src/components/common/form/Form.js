@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import useLeaveGuard from '../../../hooks/useLeaveGuard';
 import useLocale from '../../../hooks/useLocale';
+import { closeForm } from '../../../services/navigation';
 import Button from '../Button';
 import FormBody from './FormBody';
 
@@ -9,7 +9,7 @@ export default function Form({ form, onSave, secondButton, children }) {
   const { t } = useLocale();
   useLeaveGuard(form);
 
-  const saveAndLeave = () => form.submit(() => router.back());
+  const saveAndLeave = () => form.submit(closeForm);
   const footer = (
     <>
       {secondButton}

@@ -27,7 +27,7 @@ export default function FormBody({ footer, children }) {
         bottomOffset={FOOTER_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
-        <View ref={content} collapsable={false} className="gap-5 px-4 pb-6 pt-2">
+        <View ref={content} collapsable={false} className="gap-4 px-4 pb-6">
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </KeyboardAwareScrollView>

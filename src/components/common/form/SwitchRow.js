@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
 /** The whole row is the switch, which gives it a thumb-sized target on every platform. */
-export default function SwitchRow({ label, hint, value, onChange, disabled = false }) {
+export default function SwitchRow({ label, icon, hint, value, onChange, disabled = false }) {
   return (
     <View>
       <Touchable
@@ -14,6 +15,7 @@ export default function SwitchRow({ label, hint, value, onChange, disabled = fal
         onPress={() => onChange(!value)}
         className={`min-h-11 flex-row items-center gap-3 ${disabled ? 'opacity-50' : ''}`}
       >
+        {icon && <Icon name={icon} size={20} tone="accent" />}
         <Text variant="input" className="flex-1">
           {label}
         </Text>

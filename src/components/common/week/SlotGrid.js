@@ -2,14 +2,13 @@ import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import useLocale from '../../../hooks/useLocale';
 import useToday from '../../../hooks/useToday';
-import { openSheet } from '../../../store/overlays';
 import { weekFrom } from '../../../utils/days';
 import { longPress } from '../gestures';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
-import confirmClear from './confirmClear';
 import DayBadge from './DayBadge';
+import { cellName, confirmClear, openCell } from './slots';
 
 function EmptyCell({ cell, onOpen }) {
   return (
@@ -47,29 +46,18 @@ function PlannedCell({ cell, detail, accessory, onOpen, onClear }) {
   );
 }
 
-/**
- * A week of two slots a day, for meals and for workouts. A cell is { date, slot, name, plan }.
- * `sheetFor(cell, clear)` fills the sheet that a tap opens, with no `clear` for an empty cell.
- * `onClear(cell)` runs once it is confirmed.
- */
-export default function SlotGrid({
-  monday,
-  slots,
-  plans,
-  header,
-  detailOf,
-  accessoryFor,
-  sheetFor,
-  onClear,
-}) {
-  const { t, format } = useLocale();
+/** A week of two slots a day, for meals and for workouts. Each cell also carries the `defaults` of its sheet. */
+export default function SlotGrid({ monday, planner, plans, defaults, header, detailOf, accessoryFor }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { slots } = planner;
   const today = useToday();
 
   function renderCell(date, slot) {
     const plan = plans.find((other) => other.date === date && other.slot === slot);
-    const cell = { date, slot, plan, name: t(`slots.${slot}.cell`, { weekday: format.weekday(date) }) };
-    const clear = () => confirmClear(cell, onClear);
-    const open = () => openSheet(cell.name, sheetFor(cell, plan && clear));
+    const cell = { ...defaults, date, slot, plan, name: cellName({ date, slot }, locale) };
+    const clear = () => confirmClear(planner, cell);
+    const open = () => openCell(planner, cell);
     if (!plan) return <EmptyCell key={slot} cell={cell} onOpen={open} />;
     return (
       <PlannedCell

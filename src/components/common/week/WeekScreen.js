@@ -2,7 +2,7 @@ import useChosenWeek from '../../../hooks/useChosenWeek';
 import useLiveQuery from '../../../hooks/useLiveQuery';
 import useLocale from '../../../hooks/useLocale';
 import useToday from '../../../hooks/useToday';
-import { useMoment } from '../../../store/moment';
+import useZone from '../../../hooks/useZone';
 import Loaded from '../Loaded';
 import Screen from '../Screen';
 
@@ -11,7 +11,7 @@ export default function WeekScreen({ tab, query, Content }) {
   const { t } = useLocale();
   const week = useChosenWeek();
   const today = useToday();
-  const zone = useMoment((moment) => moment.zone);
+  const zone = useZone();
   const result = useLiveQuery(query, week.monday, { today, zone });
   return (
     <Screen isTab title={t(`tabs.${tab}`)}>

@@ -31,6 +31,10 @@ export default {
     search: 'Search',
     kcal: '%{kcal} kcal',
     savedFor: 'Saved for %{day}',
+    keepAsText: 'Keep as text',
+    onePerLine: 'One for each line',
+    clearSearch: 'Clear search',
+    changedSince: 'What you changed since was left as it is.',
   },
   tabs: {
     index: 'Today',
@@ -41,7 +45,15 @@ export default {
     sport: 'Sport',
     dashboard: 'Dashboard',
   },
-  days: { yesterday: 'yesterday', today: 'today', tomorrow: 'tomorrow', at: '%{day} at %{time}' },
+  days: {
+    yesterday: 'yesterday',
+    today: 'today',
+    tomorrow: 'tomorrow',
+    at: '%{day} at %{time}',
+    first: '1',
+    ahead: 'in %{days} days',
+    ago: '%{days} days ago',
+  },
   stepper: {
     todayShort: 'Today',
     day: { previous: 'Previous day', next: 'Next day', choose: 'Choose date', current: 'Go to today' },
@@ -60,6 +72,10 @@ export default {
     targetNotAbove: 'To gain weight, the target must be above the start weight.',
     targetNotSame: 'To maintain, leave the target empty or equal to the start weight.',
     tooManyRows: 'Keep at most %{max} rows.',
+    farTooLong: 'Use at most %{max} characters. This has far more.',
+    tooManyItems: 'Paste at most %{max} lines at a time. This has %{length}.',
+    inItem: 'Line %{item}: %{problem}',
+    endsBeforeFirst: 'It would end before its first day. Choose a later end.',
   },
   failures: {
     general: 'That didn’t work. Try again.',
@@ -104,5 +120,14 @@ export default {
     workoutTimes: 'Workout times',
     morning: 'Morning',
     evening: 'Evening',
+  },
+  scope: {
+    save: 'Change “%{name}”?',
+    delete: 'Delete “%{name}”?',
+    pastStays: 'It repeats. Earlier ones stay as they are.',
+    pastChanges: 'This series is in your phone’s calendar, where a change applies to past days too.',
+    one: 'Only this one',
+    later: 'This and later ones',
+    all: 'The whole series',
   },
 };

@@ -31,6 +31,10 @@ export default {
     search: 'Rechercher',
     kcal: '%{kcal} kcal',
     savedFor: 'Enregistré pour %{day}',
+    keepAsText: 'Garder en texte',
+    onePerLine: 'Un par ligne',
+    clearSearch: 'Effacer la recherche',
+    changedSince: 'Ce que vous avez modifié depuis reste tel quel.',
   },
   tabs: {
     index: 'Aujourd’hui',
@@ -41,7 +45,15 @@ export default {
     sport: 'Sport',
     dashboard: 'Bilan',
   },
-  days: { yesterday: 'hier', today: 'aujourd’hui', tomorrow: 'demain', at: '%{day} à %{time}' },
+  days: {
+    yesterday: 'hier',
+    today: 'aujourd’hui',
+    tomorrow: 'demain',
+    at: '%{day} à %{time}',
+    first: '1er',
+    ahead: 'dans %{days} jours',
+    ago: 'il y a %{days} jours',
+  },
   stepper: {
     todayShort: 'Auj.',
     day: {
@@ -70,6 +82,10 @@ export default {
     targetNotAbove: 'Pour prendre du poids, la cible doit être supérieure au poids de départ.',
     targetNotSame: 'Pour maintenir votre poids, laissez la cible vide ou égale au poids de départ.',
     tooManyRows: 'Gardez %{max} lignes au plus.',
+    farTooLong: '%{max} caractères au plus. Ce texte en compte bien davantage.',
+    tooManyItems: 'Collez %{max} lignes au plus à la fois. Ce texte en compte %{length}.',
+    inItem: 'Ligne %{item}\u00a0: %{problem}',
+    endsBeforeFirst: 'La répétition finirait avant son premier jour. Choisissez une fin plus tardive.',
   },
   failures: {
     general: 'Cela n’a pas fonctionné. Réessayez.',
@@ -115,5 +131,15 @@ export default {
     workoutTimes: 'Horaires des séances',
     morning: 'Matin',
     evening: 'Soir',
+  },
+  scope: {
+    save: 'Modifier «\u00a0%{name}\u00a0»\u00a0?',
+    delete: 'Supprimer «\u00a0%{name}\u00a0»\u00a0?',
+    pastStays: 'C’est une série. Les fois précédentes ne changent pas.',
+    pastChanges:
+      'Cette série est dans le calendrier du téléphone, où un changement vaut aussi pour les jours passés.',
+    one: 'Seulement cette fois',
+    later: 'Cette fois et les suivantes',
+    all: 'Toute la série',
   },
 };

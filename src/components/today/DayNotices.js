@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import useLocale from '../../hooks/useLocale';
+import useObstacle from '../../hooks/useObstacle';
+import Notice from '../common/Notice';
+import ObstacleNotice from '../reminders/ObstacleNotice';
+
+// Nobody sets a workout's reminder, so only the Sport tab speaks of it.
+const SET_BY_HAND = ['task', 'event'];
+
+export default function DayNotices({ leftoverCount }) {
+  const { t } = useLocale();
+  return (
+    <>
+      <ObstacleNotice obstacle={useObstacle(SET_BY_HAND)} />
+      {leftoverCount > 0 && (
+        <Notice
+          icon="time-outline"
+          text={t('tasks.leftovers', { count: leftoverCount })}
+          action={{ label: t('tasks.review'), onPress: () => router.navigate('/task/review') }}
+        />
+      )}
+    </>
+  );
+}

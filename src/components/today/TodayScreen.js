@@ -1,0 +1,60 @@
+import { router, useNavigation } from 'expo-router';
+import useChosenDay from '../../hooks/useChosenDay';
+import useLiveQuery from '../../hooks/useLiveQuery';
+import useLocale from '../../hooks/useLocale';
+import useToday from '../../hooks/useToday';
+import useZone from '../../hooks/useZone';
+import { readAgenda } from '../../services/agenda';
+import { openForm } from '../../services/navigation';
+import { readDayTasks, readDoneOnArrival, readOtherDays } from '../../services/tasks/days';
+import { readMoment } from '../../store/moment';
+import { addDays } from '../../utils/days';
+import { capitalize } from '../../utils/text';
+import AddButton from '../common/AddButton';
+import tellWhereSaved from '../common/form/tellWhereSaved';
+import IconButton from '../common/IconButton';
+import Loaded from '../common/Loaded';
+import Screen from '../common/Screen';
+import TodayButton from '../common/TodayButton';
+import WholeDay from './WholeDay';
+
+const QUERIES = [readDayTasks, readDoneOnArrival, readOtherDays, readAgenda];
+
+export default function TodayScreen() {
+  const { t, format } = useLocale();
+  const navigation = useNavigation();
+  const [day, chooseDay] = useChosenDay();
+  const today = useToday();
+  const result = useLiveQuery(QUERIES, day, { today, zone: useZone() });
+  const dayInView = result.data?.day ?? day;
+
+  function reveal(saved) {
+    // The form may have stayed open over midnight, and today moved on beneath it.
+    if (saved.date === (day === today ? readMoment().today : day)) navigation.setParams({ task: saved.id });
+    else tellWhereSaved('/', { date: saved.date, task: saved.id });
+  }
+
+  const step = (days) => chooseDay(addDays(day, days));
+  const addTask = () => openForm('task', day === today ? {} : { date: day }, reveal);
+
+  const actions = (
+    <>
+      {dayInView !== today && <TodayButton unit="day" onChoose={chooseDay} />}
+      <IconButton
+        icon="search-outline"
+        label={t('tasks.upcomingAndSearch')}
+        onPress={() => router.navigate('/task/upcoming')}
+        className="bg-surface"
+      />
+    </>
+  );
+
+  return (
+    <Screen isTab title={capitalize(format.relativeDay(today, dayInView))} actions={actions}>
+      <Loaded result={result}>
+        {(contents) => <WholeDay contents={contents} onStep={step} onChoose={chooseDay} onAdd={addTask} />}
+      </Loaded>
+      <AddButton label={t('tasks.add')} onPress={addTask} />
+    </Screen>
+  );
+}

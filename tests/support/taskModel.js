@@ -1,0 +1,128 @@
+// Tasks as a plain list in which every occurrence is written out, to check the stored series against.
+import { addDays, dayGap } from '../../src/utils/days';
+
+export const DAYS = Array.from({ length: 14 }, (_, index) => addDays('2027-01-01', index));
+
+const NEVER = '2999-12-31';
+
+export function createModel(today) {
+  // A task is { title, time, date, done, order, series }, and a series { every, afterDone, until, title, time }.
+  const model = { today, tasks: [], lastOrder: 0 };
+
+  const drop = (isDropped) => (model.tasks = model.tasks.filter((task) => !isDropped(task)));
+  const membersOf = (series) => model.tasks.filter((task) => task.series === series);
+  const memberOn = (series, date) => membersOf(series).find((task) => task.date === date);
+  const occur = (series, date) => {
+    const { title, time, order } = series;
+    model.tasks.push({ title, time, order, series, date, done: false, isTouched: series.afterDone });
+  };
+
+  function openFrom(series, day) {
+    if (memberOn(series, day)) openFrom(series, addDays(day, 1));
+    else if (day <= series.until) occur(series, day);
+  }
+
+  function unroll(series, start) {
+    if (series.afterDone) return openFrom(series, start);
+    series.dueDays = series.dueDays.concat(
+      DAYS.filter((day) => day >= start && dayGap(start, day) % series.every === 0),
+    );
+    for (const day of series.dueDays) if (day >= start && !memberOn(series, day)) occur(series, day);
+  }
+
+  function takeOff(task) {
+    drop((other) => other === task);
+    task.series?.leftDays.push(task.date);
+    if (task.series?.afterDone && !task.done) {
+      openFrom(task.series, addDays([task.date, model.today].sort()[1], task.series.every));
+    }
+  }
+
+  function move(task, { date }) {
+    if (task.done || task.date === date) return;
+    const { series } = task;
+    if (!series) return Object.assign(task, { date, order: ++model.lastOrder });
+    const there = memberOn(series, date);
+    if (there?.isTouched) return takeOff(task);
+    drop((other) => other === there);
+    series.leftDays.push(task.date);
+    Object.assign(task, { date, isTouched: true });
+  }
+
+  function untickAfterDone(task) {
+    const { series } = task;
+    const open = membersOf(series).find((other) => other !== task && !other.done);
+    let expected = addDays(task.doneOn, series.every);
+    while (![undefined, open].includes(memberOn(series, expected))) expected = addDays(expected, 1);
+    if (open?.date === expected && open.title === series.title && open.time === series.time) {
+      drop((other) => other === open);
+    } else task.series = null;
+  }
+
+  const on = (day) =>
+    model.tasks
+      .filter(({ date }) => date === day)
+      .sort((a, b) => (a.time || '99').localeCompare(b.time || '99') || a.order - b.order);
+
+  function isLeftover({ series, date, done }) {
+    if (done || date >= model.today) return false;
+    if (!series || series.afterDone) return true;
+    const days = [...series.dueDays, ...series.leftDays, ...membersOf(series).map((task) => task.date)];
+    return !days.some((day) => day > date && day <= model.today);
+  }
+  const leftovers = () => DAYS.flatMap(on).filter(isLeftover);
+
+  function streak() {
+    let count = 0;
+    for (const day of DAYS.filter((each) => each <= model.today)) {
+      if (on(day).some(({ done }) => done)) count += 1;
+      else if (day < model.today && new Date(day).getUTCDay() % 6 !== 0) count = 0;
+    }
+    return count;
+  }
+
+  const actions = {
+    add(_task, { title, date, time, repeat }) {
+      const order = ++model.lastOrder;
+      if (repeat) unroll({ ...repeat, title, time, order, until: NEVER, dueDays: [], leftDays: [] }, date);
+      else model.tasks.push({ title, date, time, order, done: false, series: null });
+    },
+    tick(task) {
+      Object.assign(task, { done: !task.done, isTouched: true });
+      if (task.done) task.doneOn = model.today;
+      if (!task.series?.afterDone) return;
+      if (task.done) openFrom(task.series, addDays(model.today, task.series.every));
+      else untickAfterDone(task);
+    },
+    editOne: (task, { title, time }) => Object.assign(task, { title, time, isTouched: true }),
+    renameLater({ series, date }, { title }) {
+      series.title = title;
+      for (const task of membersOf(series)) {
+        if (!task.done && (series.afterDone || task.date >= date)) task.title = title;
+      }
+    },
+    changeRhythm({ series, date, time }, { title, every }) {
+      drop((task) => task.series === series && !task.done && task.date >= date);
+      const isPast = (day) => day < date;
+      Object.assign(series, { title, time, every, until: NEVER });
+      Object.assign(series, {
+        dueDays: series.dueDays.filter(isPast),
+        leftDays: series.leftDays.filter(isPast),
+      });
+      unroll(series, date);
+    },
+    stop({ series, date }) {
+      const end = [model.today, addDays(date, -1)].sort()[1];
+      series.until = [series.until, end].sort()[0];
+      series.dueDays = series.dueDays.filter((day) => day <= end);
+      drop((task) => task.series === series && !task.done && task.date > end);
+      Object.assign(memberOn(series, series.dueDays.at(-1)) ?? {}, { isTouched: true });
+    },
+    move,
+    takeOff,
+    moveLeftovers: () => leftovers().forEach((task) => move(task, { date: model.today })),
+    jump: (_task, { date }) => (model.today = date),
+  };
+
+  return Object.assign(model, { actions, on, leftovers, streak });
+}
