@@ -28,6 +28,7 @@ const SCREENS = [
   'shopping/index',
   'workout/index',
   'workout/form',
+  'food/form',
   'weight/index',
   'weight/form',
 ];

@@ -1,13 +1,16 @@
 import { useRef, useState } from 'react';
 import { clearingFailure, InvalidDraftError, NOT_SAVED, reportFailure } from '../services/failures';
+import { keepUnchanged } from '../utils/keepUnchanged';
 import useActionLock from './useActionLock';
 import useLocale from './useLocale';
 
 const valueAt = (draft, path) => path.split('.').reduce((value, key) => value[key], draft);
 
+const resolve = (value, before) => (typeof value === 'function' ? value(before) : value);
+
 function withValueAt(container, [key, ...rest], value) {
   const copy = Array.isArray(container) ? [...container] : { ...container };
-  copy[key] = rest.length > 0 ? withValueAt(container[key], rest, value) : value;
+  copy[key] = rest.length > 0 ? withValueAt(container[key], rest, value) : resolve(value, container[key]);
   return copy;
 }
 
@@ -26,6 +29,14 @@ function describe({ key, values, item }, t) {
   return item ? t('problems.inItem', { item, problem }) : problem;
 }
 
+/** The props of the field at `path`. A refused save asks the first field at fault to take the focus. */
+export const fieldProps = ({ change, problems, focusRequest, t }, path, value) => ({
+  value,
+  onChange: (next) => change({ [path]: next }),
+  error: problems[path] && describe(problems[path], t),
+  focusRequest: focusRequest?.path === path ? focusRequest : null,
+});
+
 /** One draft and its problems. `save(draft)` is a service call; a field's path may be like `links.0.url`. */
 export default function useForm(initial, save) {
   const { t } = useLocale();
@@ -37,13 +48,13 @@ export default function useForm(initial, save) {
   const runLocked = useActionLock();
   const isChanged = JSON.stringify(draft) !== JSON.stringify(pristine.draft);
 
-  /** Sets one or more fields, by path. */
+  /** Sets one or more fields, by path: to a value, or to what a function makes of the one they have. */
   function change(values) {
     const paths = Object.keys(values);
     setDraft((before) =>
       paths.reduce((next, path) => withValueAt(next, path.split('.'), values[path]), before),
     );
-    setProblems((before) => withoutProblemsOf(paths, before));
+    setProblems((before) => keepUnchanged(before, withoutProblemsOf(paths, before)));
   }
 
   function showFailure(error) {
@@ -73,17 +84,13 @@ export default function useForm(initial, save) {
     setFocusRequest({ path });
   }
 
-  /** The props of the field at `path`. A refused save asks the first field at fault to take the focus. */
-  const field = (path) => ({
-    value: valueAt(draft, path),
-    onChange: (value) => change({ [path]: value }),
-    error: problems[path] && describe(problems[path], t),
-    focusRequest: focusRequest?.path === path ? focusRequest : null,
-  });
+  const wiring = { change, problems, focusRequest, t, focus: (path) => setFocusRequest({ path }) };
 
   return {
     draft,
-    field,
+    field: (path) => fieldProps(wiring, path, valueAt(draft, path)),
+    /** What `fieldProps` needs. It stays the same while the person types, so a part that has it need not redraw. */
+    wiring,
     change,
     submit,
     startOver,

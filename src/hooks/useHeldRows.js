@@ -7,14 +7,17 @@ const HOLD_MS = 450;
  * are for a moment, so a double tap lands twice on the same row. Another `listName` shows its own rows at once.
  */
 export default function useHeldRows(rows, listName = null) {
+  const [holds, setHolds] = useState(0);
   const [held, setHeld] = useState(null);
+  if (holds > 0 && held?.listName !== listName) setHeld({ listName, rows });
+  if (holds === 0 && held) setHeld(null);
 
   useEffect(() => {
-    if (!held) return;
-    const timer = setTimeout(() => setHeld(null), HOLD_MS);
+    if (holds === 0) return;
+    const timer = setTimeout(() => setHolds(0), HOLD_MS);
     return () => clearTimeout(timer);
-  }, [held]);
+  }, [holds]);
 
-  const shownRows = held && held.listName === listName ? held.rows : rows;
-  return [shownRows, () => setHeld({ listName, rows: shownRows })];
+  // `hold` stays the same function, or every row that has it would redraw with each change.
+  return [held?.rows ?? rows, () => setHolds((count) => count + 1)];
 }

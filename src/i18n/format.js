@@ -1,6 +1,7 @@
 // Days and clock times are formatted in UTC, so that no zone can shift them.
 import { asUtcDate, dayGap, timeOfHour, weekdayAfter } from '../utils/days';
 import { memoize } from '../utils/memoize';
+import { asFraction } from '../utils/numbers';
 import { capitalize } from '../utils/text';
 
 const DAY_STYLES = {
@@ -72,6 +73,7 @@ export function createFormat({ tag, uses24HourClock, t }) {
     signed: (value, digits) => (value > 0 ? '+' : '') + number(value, digits),
     kg: (value) => `${number(value, 2)} kg`,
     /** A stored number as a field shows it for editing: every digit, no grouping. */
-    editable: (value) => (value === null ? '' : String(value).replace('.', decimalMark)),
+    editable: (value) =>
+      value === null ? '' : (asFraction(value) ?? String(value).replace('.', decimalMark)),
   };
 }

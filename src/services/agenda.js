@@ -6,6 +6,8 @@ import { selectMeals } from './meals';
 import { selectProfile } from './profile';
 import { selectSessions } from './sessions';
 
+const isPlanned = ({ isHistory }) => !isHistory;
+
 /** What a day holds besides its tasks. */
 export const readAgenda = defineQuery(
   ['events', 'sessions', 'meals', 'profile'],
@@ -18,8 +20,10 @@ export const readAgenda = defineQuery(
     ]);
     return {
       events: layOutDay(day, occurrences, zone),
-      sessions: sessions.map((session) => ({ ...session, time: slotTime(session.slot, profile) })),
-      meals,
+      sessions: sessions
+        .filter(isPlanned)
+        .map((session) => ({ ...session, time: slotTime(session.slot, profile) })),
+      meals: meals.filter(isPlanned),
     };
   },
 );

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 /** The ordered rows that belong to one parent, such as a dream's links. */
 export const childRows = (table, parentColumn) => ({
   select: (db, parentId) =>
@@ -5,8 +7,9 @@ export const childRows = (table, parentColumn) => ({
 
   async replace(db, parentId, rows) {
     await db.run(`DELETE FROM ${table} WHERE ${parentColumn} = ?`, parentId);
-    for (const [position, row] of rows.entries()) {
-      await db.insert(table, { ...row, [parentColumn]: parentId, position });
-    }
+    await db.putAll(
+      table,
+      rows.map((row, position) => ({ ...row, id: randomUUID(), [parentColumn]: parentId, position })),
+    );
   },
 });

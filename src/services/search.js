@@ -9,15 +9,19 @@ export const wordsOf = (typed) =>
 export const hasEveryWord = (column) =>
   `instr(${column}, ?1 ->> 0) AND NOT EXISTS (SELECT 1 FROM json_each(?1) WHERE NOT instr(${column}, value))`;
 
-/** A paged query of a table by name. */
+/** A paged query of a table by name. The row with `firstId`, if there is one, comes first whatever its name. */
 export const searchByName = (table) =>
-  defineQuery([table], async (db, search, limit) => ({
-    search,
-    rows: await db.all(
-      `SELECT * FROM ${table} WHERE ${hasEveryWord('searchName')} ORDER BY searchName LIMIT ?2`,
-      wordsOf(search),
-      limit,
-    ),
-  }));
+  defineQuery([table], async (db, { search, firstId = null }, limit) => {
+    const lists = await Promise.all([
+      db.findAll(table, [firstId]),
+      db.all(
+        `SELECT * FROM ${table} WHERE ${hasEveryWord('searchName')} AND id IS NOT ?2 ORDER BY searchName LIMIT ?3`,
+        wordsOf(search),
+        firstId,
+        limit,
+      ),
+    ]);
+    return { search, rows: lists.flat() };
+  });
 
 export const withSearchName = (record) => ({ ...record, searchName: searchKey(record.name) });

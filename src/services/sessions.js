@@ -1,13 +1,18 @@
-// A session is a workout planned in a morning or evening slot.
+// A session is a workout planned in a morning or evening slot. One that is done has its own name and kcal, and
+// outlives its workout: its slot is then empty, and the dashboard still counts it.
 import { defineQuery, write } from '../store/database';
 import { sundayOf } from '../utils/days';
 import { kcalBurnedBy } from '../utils/rules/calories';
 import { parseDraft } from './schemas/fields';
 import { sessionSchema } from './schemas/sport';
 
-export const SESSIONS_WITH_WORKOUT = 'sportPlans JOIN workouts ON workouts.id = workoutId';
+export const SESSIONS_WITH_WORKOUT = 'sportPlans LEFT JOIN workouts ON workouts.id = workoutId';
 
-const SELECT_SESSIONS = `SELECT sportPlans.*, name, durationMin, intensity FROM ${SESSIONS_WITH_WORKOUT}`;
+const SELECT_SESSIONS = `
+  SELECT sportPlans.*, coalesce(doneName, name) AS name, durationMin, intensity, workoutId IS NULL AS isHistory
+  FROM ${SESSIONS_WITH_WORKOUT}`;
+
+const NOT_DONE = { done: false, doneName: null, kcalBurned: null };
 
 export const selectSessions = (db, firstDay, lastDay) =>
   db.all(`${SELECT_SESSIONS} WHERE date BETWEEN ? AND ?`, firstDay, lastDay);
@@ -23,17 +28,16 @@ export async function planSession({ date, slot }, draft) {
   await write(['sessions'], async (db) => {
     const before = await db.first('SELECT * FROM sportPlans WHERE date = ? AND slot = ?', date, slot);
     if (before?.workoutId === workoutId) return;
-    await db.save('sportPlans', before?.id, { date, slot, workoutId, done: false, kcalBurned: null });
+    await db.save('sportPlans', before?.id, { date, slot, workoutId, ...NOT_DONE });
   });
 }
 
 export const clearSession = ({ date, slot }) =>
   write(['sessions'], (db) => db.run('DELETE FROM sportPlans WHERE date = ? AND slot = ?', date, slot));
 
-/** The calories are stored, so that editing the workout later does not rewrite the past. */
 export const toggleSessionDone = (id) =>
   write(['sessions'], async (db) => {
     const session = await db.first(`${SELECT_SESSIONS} WHERE sportPlans.id = ?`, id);
-    const done = !session.done;
-    await db.update('sportPlans', id, { done, kcalBurned: done ? kcalBurnedBy(session) : null });
+    const record = { done: true, doneName: session.name, kcalBurned: kcalBurnedBy(session) };
+    await db.update('sportPlans', id, session.done ? NOT_DONE : record);
   });

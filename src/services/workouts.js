@@ -29,4 +29,8 @@ export async function saveWorkout(draft, id) {
   });
 }
 
-export const deleteWorkout = (id) => write(TOPICS, (db) => db.remove('workouts', id));
+export const deleteWorkout = (id) =>
+  write(TOPICS, async (db) => {
+    await db.run('DELETE FROM sportPlans WHERE workoutId = ? AND NOT done', id);
+    await db.remove('workouts', id);
+  });

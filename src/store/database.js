@@ -46,7 +46,7 @@ export async function write(topics, change) {
 /** Empties every table and puts the profile back to its defaults. */
 export const emptyDatabase = () =>
   write([], async (db) => {
-    const tables = await db.all("SELECT name FROM sqlite_schema WHERE type = 'table'");
+    const tables = await db.all("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name");
     for (const { name } of tables) await db.exec(`DELETE FROM ${name}`);
     await db.insert('profile', { id: 1 });
   });

@@ -15,7 +15,7 @@ test('both languages have the same keys and placeholders', () => {
   expect(placeholdersByKey(fr)).toEqual(placeholdersByKey(en));
 });
 
-test('every key that the code names in full exists', () => {
+test('every key or group of keys that the code names in full exists', () => {
   const source = ['app', 'src']
     .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`))
     .filter((file) => file.endsWith('.js'))
@@ -25,10 +25,10 @@ test('every key that the code names in full exists', () => {
     source.matchAll(new RegExp(`'((?:${Object.keys(en).join('|')})\\.[\\w.]+)'`, 'g')),
     ([, key]) => key,
   );
-  const keys = flatten(en).map(([key]) => key.replace(/\.(one|other)$/, ''));
+  const keys = flatten(en).map(([key]) => key);
 
   expect(named.length).toBeGreaterThan(100);
-  expect(named.filter((key) => !keys.includes(key))).toEqual([]);
+  expect(named.filter((name) => !keys.some((key) => `${key}.`.startsWith(`${name}.`)))).toEqual([]);
 });
 
 test.each([

@@ -1,4 +1,6 @@
 import * as fc from 'fast-check';
+import { localeFor } from '../../src/i18n';
+import { kcal, minutes, people, weightKg } from '../../src/services/schemas/numberFields';
 import { readNumber } from '../../src/utils/numbers';
 import { kcalBurnedBy } from '../../src/utils/rules/calories';
 import { sumIngredients } from '../../src/utils/rules/shopping';
@@ -74,8 +76,8 @@ describe('shopping lines', () => {
 
   test('match across case, spaces and the two ways to write an accent', () => {
     expect(linesOf(['Eggs', 3], ['eggs ', 2], ['Échalote', 1], ['e\u0301chalote', 1])).toEqual([
-      'Eggs 5 pcs',
       'Échalote 2 pcs',
+      'Eggs 5 pcs',
     ]);
   });
 
@@ -106,6 +108,9 @@ describe('typed numbers', () => {
     ['1.250', false, { value: 1.25 }],
     ['0,125', false, { value: 0.125 }],
     ['1,250', false, { problem: 'unclearNumber' }],
+    ['1 1/2', false, { value: 1.5 }],
+    ['¾', false, { value: 0.75 }],
+    ['1/0', false, { problem: 'notNumber' }],
     ['2,5', true, { problem: 'notWhole' }],
     ['8 4', false, { problem: 'notNumber' }],
     ['84,5,1', false, { problem: 'notNumber' }],
@@ -113,4 +118,27 @@ describe('typed numbers', () => {
   ])('"%s" (whole: %s) in English is %j', (typed, whole, result) => {
     expect(readNumber(typed, { whole, decimalMark: '.' })).toEqual(result);
   });
+});
+
+test.each([
+  ['1h30', 90, minutes],
+  ['1 H 05 min', 65, minutes],
+  ['1,5 h', 90, minutes],
+  ['45 min', 45, minutes],
+  ['45 kg', undefined, minutes],
+  ['72 kg', 72, weightKg],
+  ['160 lb', undefined, weightKg],
+  ['2 000 Kcal', 2000, kcal],
+  ['4 pers.', 4, people],
+])('"%s" in its field is %s', (typed, value, field) => {
+  expect(field().safeParse(typed).data).toBe(value);
+});
+
+test('a third is shown for editing as it was typed', () => {
+  expect([1 / 3, 4 / 3, 0.5, 0.333].map(localeFor('fr', 'fr', true).format.editable)).toEqual([
+    '1/3',
+    '4/3',
+    '0,5',
+    '0,333',
+  ]);
 });

@@ -1,3 +1,6 @@
+import { deleteRecipe } from '../../src/services/recipes';
+import { toggleSessionDone } from '../../src/services/sessions';
+import { deleteWorkout } from '../../src/services/workouts';
 import { disk } from '../fakes/sqlite';
 import { choose, get, launch, namesOf, openTab, pick, press, screen, tick, type } from '../support/app';
 import {
@@ -42,7 +45,7 @@ test('acceptance 8: 1800 kcal eaten and 300 burned against 2000 is −500', asyn
   expect(get('group', 'Balance, −500 kcal')).toBeVisible();
 });
 
-test('past meals count as eaten; empty and future days stay out of the chart and the averages', async () => {
+test('past meals count as eaten; a day without food is unknown, and today unfinished', async () => {
   await openDatabase();
   const recipe = await storeRecipe('Gratin', { kcal: 1200 });
   for (const [date, slot] of [
@@ -54,15 +57,81 @@ test('past meals count as eaten; empty and future days stay out of the chart and
   }
   for (const title of 'ABC') await storeTask(title, { date: MONDAY });
   disk.exec('UPDATE tasks SET done = 1, doneAt = 1');
-  await launch({ url: '/dashboard' });
+  await storeMeal(TODAY, 'lunch', recipe);
+  await storeSession('2027-01-05', 'morning', await storeWorkout('Run'));
+  await launch({ url: '/sport' });
+  await tick('Tuesday morning done');
+  await openTab('Dashboard');
+  await tick('Lunch eaten');
 
   expect(
-    screen.getByLabelText(/Monday, \+400 kcal. Tuesday, nothing logged.*Friday, nothing logged/),
+    screen.getByLabelText(
+      /Monday, \+400 kcal. Tuesday, unknown. Wednesday, −800 kcal so far.*Friday, unknown/,
+    ),
   ).toBeVisible();
-  expect(get('group', 'kcal in, 2,400 kcal, a day, over 1 logged day')).toBeVisible();
-  expect(get('group', 'Tasks completed, 1, a day, over 3 days')).toBeVisible();
+  expect(get('group', 'kcal in, 2,400 kcal, a day; 2,400 kcal in 1 finished day')).toBeVisible();
+  expect(get('group', 'Tasks completed, 1, a day; 3 in 3 days')).toBeVisible();
+  expect(get('group', 'Workouts done, 0.3, a day; 1 in 3 days')).toBeVisible();
   await press('Next week');
-  expect(get('group', 'kcal in, –, nothing logged')).toBeVisible();
+  expect(get('group', 'kcal in, –')).toBeVisible();
+});
+
+const balanceOn = (weekday) => new RegExp(`${weekday}, (\\S+)`).exec(get('img', /./).props['aria-label'])[1];
+
+test('Monday keeps its figures when the recipe or the target changes, until its cell is saved again', async () => {
+  await openDatabase();
+  const id = await storeRecipe('Gratin');
+  await storeMeal(MONDAY, 'lunch', id);
+  await storeMeal(TODAY, 'dinner', id);
+  await storeRecipe('Big gratin', { kcal: 900 }, id);
+  await launch({ url: '/dashboard' });
+  await press('Settings');
+  type('Daily kcal target', '1500');
+  await press('Save');
+  expect(balanceOn('Monday')).toBe('−1,400');
+  expect(namesOf('group', /^(Planned|Target)/)).toEqual(['Planned, 900 kcal', 'Target, 1,500 kcal']);
+
+  await openTab('Menu');
+  await press('Monday lunch, Gratin');
+  await press('Save');
+  await openTab('Dashboard');
+  expect(balanceOn('Monday')).toBe('−1,100');
+});
+
+test('a deleted recipe and workout leave their cells, and stay in the balance until they are cleared', async () => {
+  await openDatabase();
+  const [recipeId, workoutId] = [await storeRecipe('Gratin'), await storeWorkout('Run')];
+  await storeMeal(MONDAY, 'lunch', recipeId);
+  await storeSession(MONDAY, 'morning', workoutId);
+  await toggleSessionDone(disk.contents().sportPlans[0].id);
+  await Promise.all([deleteRecipe(recipeId), deleteWorkout(workoutId)]);
+  await launch({ url: '/dashboard' });
+  expect(balanceOn('Monday')).toBe('−1,700');
+
+  await openTab('Sport');
+  await press(/^Monday morning$/);
+  await press('Clear');
+  await press('Clear');
+  await openTab('Dashboard');
+  expect(balanceOn('Monday')).toBe('−1,400');
+});
+
+test('other food counts as eaten, and can be added to and corrected, also for an earlier day', async () => {
+  async function enter(field, kcal, date) {
+    await press('Other food');
+    if (date) await pick('Date', date);
+    type(field, kcal);
+    await press('Save');
+  }
+  await launch({ url: '/dashboard' });
+  await enter('Other food (kcal)', '400');
+  await enter('Add to it (kcal)', '150 kcal');
+  expect(get('group', 'Eaten, 550 kcal')).toBeVisible();
+  await enter('Other food (kcal)', '');
+  await enter('Add to it (kcal)', '2 100', MONDAY);
+  expect([balanceOn('Monday'), balanceOn('Wednesday')]).toEqual(['+100', 'unknown.']);
+  await enter('Other food (kcal)', '100', '2027-01-07');
+  expect(screen.getByRole('alert')).toHaveTextContent(/today or an earlier day/);
 });
 
 describe('weight', () => {

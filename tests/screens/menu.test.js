@@ -1,17 +1,8 @@
+import { fireEvent } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { disk } from '../fakes/sqlite';
-import {
-  choose,
-  get,
-  launch,
-  namesOf,
-  press,
-  openTab,
-  query,
-  screen,
-  settle,
-  tick,
-  type,
-} from '../support/app';
+import { choose, get, launch, namesOf, press, openTab, query, screen, settle, type } from '../support/app';
 import { MONDAY, openDatabase, storeGoal, storeMeal, storeRecipe } from '../support/records';
 
 async function launchWithPasta() {
@@ -49,7 +40,9 @@ test('acceptance 4: 200 g for 2, planned for 4, is 400 g', async () => {
   await press('Add ingredient');
   await press('Save');
 
-  await plan('Monday lunch', '4');
+  expect(get('radio', 'Pasta')).toBeChecked();
+  type('People', '4');
+  await press('Save');
   expect(get('button', 'Monday lunch, Pasta, 4 people')).toBeVisible();
   expect(await shoppingLines()).toEqual(['pasta, 400 g']);
 });
@@ -76,43 +69,6 @@ test('acceptance 6: an extra survives a change to the menu, and a change of week
   expect(await shoppingLines()).toEqual(['pasta, 500 g']);
   await press('Next week');
   expect(await shoppingLines('Extras')).toEqual(['Batteries']);
-});
-
-test('a tick survives, and a cleared line stays away until more is needed', async () => {
-  await launchWithPasta();
-  await plan('Monday lunch', '2');
-  await press('Shopping list');
-  await tick('pasta');
-  await press('Back');
-  await plan('Monday lunch', '4');
-  await press('Shopping list');
-  expect(get('checkbox', 'pasta, 400 g')).toBeChecked();
-  await press('Clear ticked');
-  await press('Back');
-
-  await plan('Monday lunch', '3');
-  expect(await shoppingLines()).toEqual([]);
-  await plan('Tuesday lunch', '2');
-  expect(await shoppingLines()).toEqual(['pasta, 500 g']);
-});
-
-test('"Clear ticked" clears only the tab in view', async () => {
-  await launchWithPasta();
-  await plan('Monday lunch', '2');
-  await press('Shopping list');
-  await tick('pasta');
-  await openTab('Extras');
-  for (const item of ['Soap', 'Tape']) {
-    type('Item', item);
-    type('Quantity', '1,5');
-    await press('Add item');
-  }
-  await tick('Soap');
-  await press('Clear ticked');
-  expect(namesOf('checkbox')).toEqual(['Tape, 1.5']);
-  await press('Delete Tape');
-  await openTab('From menu');
-  expect(get('checkbox', 'pasta')).toBeChecked();
 });
 
 test('0.1 l and 0.2 l make 0.3 l, written for each language', async () => {
@@ -156,8 +112,8 @@ test('only a meal of today can be marked eaten in its sheet', async () => {
   expect(query('switch', 'Eaten')).toBeNull();
   await press('Close');
   await press('Wednesday lunch');
-  await choose('Pasta');
   await press('Eaten', 'switch');
+  await choose('Pasta');
   await press('Save');
   expect(get('button', 'Wednesday lunch, Pasta, 1 person · eaten')).toBeVisible();
 });
@@ -176,7 +132,7 @@ test('editing a recipe updates the list, and deleting it warns and clears its me
 
   await press('Recipes');
   await press('Delete Pasta');
-  expect(screen.getByText(/clears 2 planned meals.*leave the dashboard/)).toBeVisible();
+  expect(screen.getByText(/clears 2 planned meals.*stays on the dashboard/)).toBeVisible();
   await press('Delete');
   await press('Back');
   expect(namesOf('button', /lunch,/)).toEqual([]);
@@ -185,6 +141,7 @@ test('editing a recipe updates the list, and deleting it warns and clears its me
 
 test.each([
   ['CREME  bru', ['Crème brûlée']],
+  ['brûlée crème', ['Crème brûlée']],
   ['oeuf', ['Œufs cocotte']],
   ['%', []],
 ])('searching recipes for "%s" ignores case and accents', async (search, names) => {
@@ -194,4 +151,50 @@ test.each([
   type('Search', search);
   await settle();
   expect(namesOf('button', /per serving/).map((name) => name.split(',')[0])).toEqual(names);
+});
+
+describe('among many recipes', () => {
+  beforeEach(async () => {
+    await openDatabase();
+    for (let count = 10; count < 50; count += 1) await storeRecipe(`Dish ${count}`);
+    await storeMeal(MONDAY, 'lunch', await storeRecipe('Ziti'));
+    await launch({ url: '/menu' });
+  });
+
+  test('a cell shows its own first, and searching leaves the list the room above the keyboard', async () => {
+    const showKeyboard = (isVisible) =>
+      useKeyboardState.mockImplementation((select) => select({ isVisible }));
+    await press('Monday lunch');
+    expect(namesOf('radio')[0]).toMatch('Ziti');
+
+    showKeyboard(true);
+    fireEvent(screen.getByLabelText('Search'), 'focus');
+    expect([screen.queryByLabelText('People'), query('button', 'Save')]).toEqual([null, null]);
+    showKeyboard(false);
+    await choose('Dish 10');
+    await press('Save');
+    expect(get('button', 'Monday lunch, Dish 10')).toBeVisible();
+  });
+
+  test('a new one shows although the search would hide it', async () => {
+    await press('Recipes');
+    type('Search', 'dish');
+    await press('Add recipe');
+    type('Name', 'Waffles');
+    type('kcal per serving', '300 kcal');
+    await press('Save');
+    expect(namesOf('button', /per serving/)[0]).toBe('Waffles, 300 kcal per serving');
+  });
+});
+
+test('a new ingredient takes the focus, Enter adds the next, and only that row offers units', async () => {
+  await launch({ url: '/recipe/form' });
+  await press('Add ingredient');
+  fireEvent(screen.getByLabelText('Quantity'), 'submitEditing');
+  expect(screen.getAllByLabelText('Ingredient')).toHaveLength(2);
+  expect(TextInput.prototype.focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual([
+    'Ingredient',
+    'Ingredient',
+  ]);
+  expect(namesOf('radio', 'kg')).toHaveLength(1);
 });

@@ -73,3 +73,12 @@ test('an active quest can be edited, within the length limit', async () => {
   await press('Save');
   expect(get('button', 'Run, Hard · 50 XP')).toBeVisible();
 });
+
+test('a quest that is added from Completed is shown', async () => {
+  await launch({ url: '/quests' });
+  await openTab('Completed');
+  await press('Add quest');
+  type('Title', 'Swim');
+  await press('Save');
+  expect(get('button', 'Complete Swim')).toBeVisible();
+});

@@ -1,6 +1,19 @@
 import { tray } from '../fakes/expoNotifications';
 import { disk } from '../fakes/sqlite';
-import { choose, get, launch, namesOf, pick, press, screen, tick, type } from '../support/app';
+import {
+  choose,
+  get,
+  launch,
+  namesOf,
+  pick,
+  press,
+  restart,
+  resume,
+  screen,
+  tick,
+  travelTo,
+  type,
+} from '../support/app';
 import { openDatabase, storeWorkout } from '../support/records';
 
 async function assign(slot, workout) {
@@ -22,7 +35,7 @@ test('acceptance 7: deleting a workout asks first, then empties both of its slot
   await assign('Friday evening', 'Run');
   await press('My workouts');
   await press('Delete Run');
-  expect(screen.getByText(/empties 2 slots.*leave the dashboard/)).toBeVisible();
+  expect(screen.getByText(/empties 2 slots.*stays on the dashboard/)).toBeVisible();
   await press('Delete');
   await press('Back');
   expect(namesOf('button', /^(Monday morning|Friday evening)/)).toEqual(['Monday morning', 'Friday evening']);
@@ -53,9 +66,14 @@ test('a workout keeps its exercises in order, each with reps or seconds', async 
     ['12', ''],
     ['', '45'],
   ]);
+
+  await restart({ url: '/sport' });
+  await press('Monday morning');
+  await choose('Core');
+  expect(screen.getAllByText(/^(Squat|3 × 12|Plank|45 s)$/)).toHaveLength(4);
 });
 
-test('done stores the calories: an edit leaves them, another workout removes them', async () => {
+test('done stores the calories: an edit leaves them, another workout asks before it removes them', async () => {
   const stored = () => disk.rows('SELECT kcalBurned FROM sportPlans')[0].kcalBurned;
   await launchWithWorkouts();
   await assign('Monday morning', 'Run');
@@ -69,6 +87,12 @@ test('done stores the calories: an edit leaves them, another workout removes the
   expect(stored()).toBe(300);
 
   await assign('Monday morning', 'Yoga');
+  expect(screen.getByText(/counts it for 300 kcal/)).toBeVisible();
+  await press('Cancel');
+  expect(stored()).toBe(300);
+  await press('Save');
+  await press('Replace');
+  expect(screen.getByText('To do')).toBeVisible();
   expect(get('checkbox', 'Monday morning done')).not.toBeChecked();
   await tick('Monday morning done');
   expect(stored()).toBe(120);
@@ -88,6 +112,9 @@ test('a reminder follows the profile’s time, and stops when the session is don
     { title: 'Yoga', body: 'Today at 18:00', at: '2027-01-07T17:00:00.000Z' },
   ]);
 
+  expect(namesOf('checkbox')).toEqual([]);
+  await travelTo('2027-01-07T06:00+01:00');
+  await resume();
   await tick('Thursday morning done');
   await press('Thursday evening');
   await press('Clear');

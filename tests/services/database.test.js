@@ -2,13 +2,22 @@ import { readAgenda } from '../../src/services/agenda';
 import { readDashboard } from '../../src/services/dashboard';
 import { deleteDream, readDreams, toggleAchieved } from '../../src/services/dreams';
 import { deleteEvent, readCalendarWeek } from '../../src/services/events';
+import {
+  addExtra,
+  addExtras,
+  clearTickedExtras,
+  deleteExtra,
+  readExtras,
+  toggleExtra,
+} from '../../src/services/extras';
 import { clearMeal, readMenu, toggleEaten } from '../../src/services/meals';
+import { saveOtherFood } from '../../src/services/otherFood';
 import { changeProfile } from '../../src/services/profile';
 import { completeQuest, deleteQuest, readQuests, reopenQuest } from '../../src/services/quests';
 import { deleteRecipe } from '../../src/services/recipes';
 import { runPass } from '../../src/services/reminders/pass';
 import { clearSession, readSportWeek, toggleSessionDone } from '../../src/services/sessions';
-import { addExtra, clearTicked, deleteExtra, readShopping, toggleItem } from '../../src/services/shopping';
+import { clearBought, markBought, readMenuLines } from '../../src/services/shopping';
 import { readDayTasks, readOtherDays } from '../../src/services/tasks/days';
 import { readLeftovers } from '../../src/services/tasks/leftovers';
 import {
@@ -57,6 +66,8 @@ const TOPICS = [
   'recipes',
   'meals',
   'shopping',
+  'extras',
+  'otherFood',
   'workouts',
   'sessions',
   'weights',
@@ -96,11 +107,14 @@ const WRITES = {
   'plan a meal': () => storeMeal(TODAY, 'dinner', 'recipe', 8),
   'clear a meal': () => clearMeal({ date: TODAY, slot: 'dinner' }),
   'mark a meal': () => toggleEaten('meal'),
-  'add an extra': () => addExtra({ name: 'Tape', quantity: '' }, MONDAY),
-  'tick an item': () => toggleItem('extra'),
+  'add an extra': () => addExtra({ name: 'Tape', quantity: '' }),
+  'add a list of extras': () => addExtras(['Tape', 'Foil']),
+  'untick a line': () => markBought(MONDAY, 'l crème', false),
+  'log other food': () => saveOtherFood({ date: TODAY, more: '100' }),
+  'tick an item': () => toggleExtra('extra'),
   'delete an extra': () => deleteExtra('extra'),
-  'clear ticked lines': () => clearTicked('menu', MONDAY),
-  'clear ticked extras': () => clearTicked('extra', MONDAY),
+  'clear ticked lines': () => clearBought(MONDAY),
+  'clear ticked extras': clearTickedExtras,
   'edit a workout': () =>
     storeWorkout('Edited', { exercises: [{ name: 'Row', sets: '', reps: '', seconds: '' }] }, 'workout'),
   'delete a workout': () => deleteWorkout('workout'),
@@ -182,7 +196,8 @@ test.each([
   ['dream', () => readDreams({ short: 10, long: 10, lifetime: 10 })],
   ['calendar week', () => readCalendarWeek(...WEEK)],
   ['menu week', () => readMenu(MONDAY)],
-  ['shopping', () => readShopping('menu', MONDAY)],
+  ['shopping', () => readMenuLines(MONDAY)],
+  ['extras', () => readExtras(null, 30)],
   ['sport week', () => readSportWeek(MONDAY)],
   ['dashboard', () => readDashboard(...WEEK)],
   ['reminder', runPass],
@@ -193,9 +208,9 @@ test.each([
     disk.rows(`EXPLAIN QUERY PLAN ${sql}`, values).map(({ detail }) => detail),
   );
   expect(steps.some((detail) => detail.includes('INDEX'))).toBe(true);
-  // The latest weight is the first row of its index.
+  // The latest weight and a page of extras are the first rows of their indexes.
   const scans = steps.filter(
-    (detail) => detail.startsWith('SCAN') && !detail.startsWith('SCAN weightEntries USING INDEX'),
+    (detail) => detail.startsWith('SCAN') && !/^SCAN (weightEntries|extras) USING INDEX/.test(detail),
   );
   expect(scans.filter((detail) => !HARMLESS_SCAN.test(detail))).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
+import { addExtra, readExtras } from '../../src/services/extras';
 import { clearMeal } from '../../src/services/meals';
 import { deleteRecipe } from '../../src/services/recipes';
-import { addExtra, readShopping, toggleItem } from '../../src/services/shopping';
+import { clearBought, markBought, readMenuLines } from '../../src/services/shopping';
 import { addDays, mondayOf } from '../../src/utils/days';
 import { anyDay, step } from '../support/arbitraries';
 import { reinstall } from '../support/process';
@@ -21,7 +22,8 @@ const STEPS = fc.oneof(
   { weight: 4, arbitrary: step('plan', { pick, ...cell, people: fc.integer({ min: 1, max: 20 }) }) },
   step('clear', cell),
   step('deleteRecipe', { pick }),
-  step('tick', { pick }),
+  { weight: 3, arbitrary: step('tick', { pick }) },
+  step('clearTicked'),
 );
 
 const keyOf = (name, unit) => `${name.trim().toLowerCase()} ${unit}`;
@@ -35,18 +37,30 @@ function fromScratch(meals, recipes, monday) {
         (totals[keyOf(name, unit)] ?? 0) + (quantity * people) / recipes[index].base;
     }
   }
-  return Object.fromEntries(Object.entries(totals).map(([key, total]) => [key, expect.closeTo(total, 8)]));
+  return totals;
 }
 
-test('after any run of edits the list equals one computed from scratch, and extras are untouched', async () => {
+async function expectOpen(monday, needed, bought) {
+  const open = (await readMenuLines(monday)).rows.filter(({ checked }) => !checked);
+  const left = Object.entries(needed)
+    .map(([key, total]) => [key, total - (bought[key] ?? 0)])
+    .filter(([, quantity]) => quantity > 1e-7);
+  expect(open).toHaveLength(left.length);
+  expect(Object.fromEntries(open.map(({ name, unit, quantity }) => [keyOf(name, unit), quantity]))).toEqual(
+    Object.fromEntries(left.map(([key, quantity]) => [key, expect.closeTo(quantity, 8)])),
+  );
+}
+
+test('after any run of edits what is open is what is needed less what was bought, and extras are untouched', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(STEPS, { maxLength: 30, size: 'max' }), async (steps) => {
       await reinstall();
       await openDatabase();
-      await addExtra({ name: 'Eggs', quantity: '6' }, MONDAY);
-      const extras = await readShopping('extra', MONDAY);
+      await addExtra({ name: 'Eggs', quantity: '6' });
+      const extras = await readExtras(null, 9);
       const recipes = [];
       const meals = new Map();
+      const [bought, cleared] = [{}, {}];
 
       for (const next of steps) {
         const { type, pick: index, date, slot } = next;
@@ -66,18 +80,23 @@ test('after any run of edits the list equals one computed from scratch, and extr
           await deleteRecipe(recipes[index].id);
           recipes[index] = undefined;
         }
-        if (type === 'tick') await toggleItem((await readShopping('menu', MONDAY)).items[index]?.id);
+        const needed = fromScratch(meals, recipes, MONDAY);
+        const line = (await readMenuLines(MONDAY)).rows[index];
+        if (type === 'tick' && line) {
+          const key = keyOf(line.name, line.unit);
+          const whole = line.unit === 'pcs' ? Math.ceil(needed[key] - 1e-7) : needed[key];
+          bought[key] = line.checked ? (cleared[key] ?? 0) : whole;
+          await markBought(MONDAY, line.lineKey, !line.checked);
+        }
+        if (type === 'clearTicked') {
+          for (const key in bought) if (needed[key] > (cleared[key] ?? 0) + 1e-7) cleared[key] = bought[key];
+          await clearBought(MONDAY);
+        }
+        await expectOpen(MONDAY, needed, bought);
       }
 
-      for (const monday of [MONDAY, addDays(MONDAY, 7)]) {
-        const { items } = await readShopping('menu', monday);
-        const expected = fromScratch(meals, recipes, monday);
-        expect(items).toHaveLength(Object.keys(expected).length);
-        expect(
-          Object.fromEntries(items.map(({ name, unit, quantity }) => [keyOf(name, unit), quantity])),
-        ).toEqual(expected);
-      }
-      expect(await readShopping('extra', MONDAY)).toEqual(extras);
+      await expectOpen(addDays(MONDAY, 7), fromScratch(meals, recipes, addDays(MONDAY, 7)), {});
+      expect(await readExtras(null, 9)).toEqual(extras);
     }),
   );
 });

@@ -1,12 +1,14 @@
+import { readDashboard } from '../../src/services/dashboard';
 import { readDream } from '../../src/services/dreams';
 import { readEvent } from '../../src/services/events';
+import { readExtras } from '../../src/services/extras';
 import { readMenu } from '../../src/services/meals';
 import { readProfile } from '../../src/services/profile';
 import { readQuest } from '../../src/services/quests';
 import { readRecipe, readRecipes } from '../../src/services/recipes';
 import { runPass } from '../../src/services/reminders/pass';
 import { readSportWeek } from '../../src/services/sessions';
-import { readShopping } from '../../src/services/shopping';
+import { readMenuLines } from '../../src/services/shopping';
 import { readDayTasks, readOtherDays } from '../../src/services/tasks/days';
 import { readTask } from '../../src/services/tasks/saving';
 import { readUpcoming } from '../../src/services/tasks/upcoming';
@@ -120,14 +122,14 @@ describe('a version 1 database', () => {
         { name: 'Sucre', quantity: 100, unit: 'g' },
       ],
     });
-    expect((await readRecipes('brulee', 10)).rows).toMatchObject([{ name: 'Crème brûlée' }]);
+    expect((await readRecipes({ search: 'brulee' }, 10)).rows).toMatchObject([{ name: 'Crème brûlée' }]);
     expect((await readMenu(MONDAY)).meals).toMatchObject([
       { date: TODAY, slot: 'dinner', people: 6, eaten: true },
     ]);
-    expect((await readShopping('menu', MONDAY)).items).toMatchObject([
+    expect((await readMenuLines(MONDAY)).rows).toMatchObject([
       { name: 'Crème', quantity: 0.75, checked: true },
     ]);
-    expect((await readShopping('extra', MONDAY)).items).toMatchObject([{ name: 'Batteries', quantity: 4 }]);
+    expect((await readExtras(null, 10)).rows).toMatchObject([{ name: 'Batteries', quantity: 4 }]);
   });
 
   test('gives back its workouts, sessions and weights', async () => {
@@ -144,6 +146,7 @@ describe('a version 1 database', () => {
       { date: TODAY, slot: 'morning', done: true, kcalBurned: 280 },
       { date: '2027-01-08', slot: 'evening', done: false },
     ]);
+    expect((await readDashboard(MONDAY, { today: '2027-01-10' })).days[2].balance).toBe(450 - 280 - 1900);
     expect((await readWeights(null, 10)).rows).toMatchObject([{ date: '2027-01-05', kg: 84.5 }]);
   });
 });

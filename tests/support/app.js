@@ -72,7 +72,9 @@ export const get = (role, name) => screen.getByRole(role, { name: spokenName(nam
 export const query = (role, name) => screen.queryByRole(role, { name: spokenName(name) });
 
 export const namesOf = (role, name = /./) =>
-  screen.queryAllByRole(role, { name: spokenName(name) }).map((element) => element.props.accessibilityLabel);
+  screen
+    .queryAllByRole(role, { name: spokenName(name) })
+    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 
 export async function press(name, role = 'button') {
   fireEvent.press(get(role, name));

@@ -1,24 +1,22 @@
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
-import { FIELD_CAPACITY } from '../../utils/text';
+import Input from './form/Input';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-export default function SearchField({ value, onChange, placeholder, className = '' }) {
+export default function SearchField({ value, onChange, placeholder, className = '', ...props }) {
   const { t } = useLocale();
   return (
     <View className={`justify-center ${className}`}>
-      <TextInput
-        aria-label={t('common.search')}
-        autoComplete="off"
+      <Input
+        label={t('common.search')}
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={FIELD_CAPACITY}
         placeholder={placeholder ?? t('common.search')}
-        placeholderTextColorClassName="accent-muted"
         value={value}
-        onChangeText={onChange}
-        className="min-h-11 rounded-full border border-edge bg-surface px-11 font-regular text-[16px] text-body outline-accent"
+        onChange={onChange}
+        className="min-h-11 rounded-full border border-edge bg-surface px-11"
+        {...props}
       />
       <View className="pointer-events-none absolute left-4">
         <Icon name="search-outline" size={18} tone="muted" />

@@ -2,18 +2,20 @@ import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
 import { toggleEaten } from '../../services/meals';
-import { MEAL_SLOTS } from '../../utils/rules/calories';
+import { openForm } from '../../services/navigation';
 import Card from '../common/Card';
 import CheckRow from '../common/CheckRow';
+import Icon from '../common/Icon';
 import LeadCard from '../common/LeadCard';
 import Text from '../common/Text';
+import Touchable from '../common/Touchable';
 import Figure from './Figure';
 
 const FIGURES = ['planned', 'eaten', 'burned', 'target'];
 
 function MealRow({ meal }) {
   const { t } = useLocale();
-  const kcal = t('common.kcal', { kcal: meal.kcalPerServing });
+  const kcal = t('common.kcal', { kcal: meal.kcal });
   return (
     <CheckRow
       title={meal.name}
@@ -28,9 +30,29 @@ function MealRow({ meal }) {
   );
 }
 
+function OtherFoodRow({ kcal }) {
+  const { t } = useLocale();
+  const title = t('otherFood.title');
+  const detail = kcal > 0 ? t('common.kcal', { kcal }) : t('otherFood.examples');
+  return (
+    <Touchable
+      label={`${title}, ${detail}`}
+      onPress={() => openForm('food')}
+      className="min-h-12 flex-row items-center gap-3 py-2"
+    >
+      <Icon name="add-circle-outline" size={24} tone="accent" />
+      <View className="flex-1 gap-0.5">
+        <Text variant="item">{title}</Text>
+        <Text variant="note" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
 export default function TodayCalories({ figures, meals }) {
   const { t, format } = useLocale();
-  const inOrder = MEAL_SLOTS.flatMap((slot) => meals.filter((meal) => meal.slot === slot));
 
   return (
     <>
@@ -40,7 +62,7 @@ export default function TodayCalories({ figures, meals }) {
           variant="figure"
           label={t('dashboard.balance')}
           value={t('common.kcal', { kcal: format.signed(figures.balance) })}
-          note={t(figures.isLogged ? 'dashboard.formula' : 'dashboard.nothingYet')}
+          note={t(figures.state === 'unknown' ? 'dashboard.nothingYet' : 'dashboard.formula')}
         />
         <View className="flex-row flex-wrap gap-y-2">
           {FIGURES.map((name) => (
@@ -55,12 +77,10 @@ export default function TodayCalories({ figures, meals }) {
         </View>
       </LeadCard>
       <Card className="px-4 py-2">
-        {inOrder.map((meal) => (
+        {meals.map((meal) => (
           <MealRow key={meal.id} meal={meal} />
         ))}
-        <Text variant="note" tone="muted" className="py-2">
-          {t('dashboard.onlyPlanned')}
-        </Text>
+        <OtherFoodRow kcal={figures.other} />
       </Card>
     </>
   );

@@ -5,16 +5,21 @@ import Figure from './Figure';
 export default function WeekAverages({ averages }) {
   const { t, format } = useLocale();
 
-  function renderFigure([name, { average, dayCount }]) {
-    const isKcal = name.startsWith('kcal');
-    const value = isKcal ? t('common.kcal', { kcal: Math.round(average) }) : format.number(average);
-    const over = t(isKcal ? 'dashboard.overLoggedDays' : 'dashboard.overDays', { count: dayCount });
+  function renderFigure([name, { average, total, dayCount }]) {
+    const show = (amount) =>
+      name.startsWith('kcal') ? t('common.kcal', { kcal: Math.round(amount) }) : format.number(amount);
+    const note = t(name === 'kcalIn' ? 'dashboard.overFinishedDays' : 'dashboard.overDays', {
+      count: dayCount,
+      total: show(total),
+    });
     return (
       <Figure
         key={name}
         label={t(`dashboard.averages.${name}`)}
-        value={average === null ? '–' : value}
-        note={average === null ? t('dashboard.notLogged') : over}
+        value={average === null ? '–' : show(average)}
+        note={
+          average === null ? t(name === 'kcalIn' ? 'dashboard.noFinishedDay' : 'dashboard.notBegun') : note
+        }
         className="w-1/2 pr-2"
       />
     );

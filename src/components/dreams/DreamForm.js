@@ -9,7 +9,16 @@ import RowsField from '../common/form/RowsField';
 import TextField from '../common/form/TextField';
 
 const BLANK_DREAM = { title: '', horizon: 'short', note: '', links: [] };
-const BLANK_LINK = { label: '', url: '' };
+const LINK_ROWS = {
+  name: 'links',
+  scope: 'dreams.links',
+  blankRow: { label: '', url: '' },
+  max: MAX_LINKS,
+  columns: [
+    { name: 'label', className: 'flex-2' },
+    { name: 'url', className: 'flex-3', inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+  ],
+};
 
 export default function DreamForm({ dream }) {
   const { t } = useLocale();
@@ -25,20 +34,7 @@ export default function DreamForm({ dream }) {
         {...form.field('horizon')}
       />
       <NoteField label={t('dreams.note')} {...form.field('note')} />
-      <RowsField form={form} name="links" scope="dreams.links" blankRow={BLANK_LINK} max={MAX_LINKS}>
-        {(field) => (
-          <>
-            <TextField label={t('dreams.links.label')} {...field('label')} />
-            <TextField
-              label={t('dreams.links.url')}
-              inputMode="url"
-              autoCapitalize="none"
-              autoCorrect={false}
-              {...field('url')}
-            />
-          </>
-        )}
-      </RowsField>
+      <RowsField form={form} layout={LINK_ROWS} />
     </Form>
   );
 }

@@ -2,15 +2,13 @@ import { View } from 'react-native';
 import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { saveRecipe } from '../../services/recipes';
-import { MAX_INGREDIENTS, UNITS } from '../../utils/rules/shopping';
-import ChoiceField from '../common/form/ChoiceField';
 import Form from '../common/form/Form';
 import NumberField from '../common/form/NumberField';
 import RowsField from '../common/form/RowsField';
 import TextField from '../common/form/TextField';
+import ingredientRows from './ingredientRows';
 
 const BLANK_RECIPE = { name: '', baseServings: '2', kcalPerServing: '', ingredients: [] };
-const BLANK_INGREDIENT = { name: '', quantity: '', unit: 'g' };
 
 const toDraft = (recipe, { editable }) => ({
   name: recipe.name,
@@ -35,28 +33,7 @@ export default function RecipeForm({ recipe }) {
         <NumberField label={t('recipes.baseServings')} {...form.field('baseServings')} className="flex-1" />
         <NumberField label={t('recipes.kcal')} {...form.field('kcalPerServing')} className="flex-1" />
       </View>
-      <RowsField
-        form={form}
-        name="ingredients"
-        scope="recipes.ingredients"
-        blankRow={BLANK_INGREDIENT}
-        max={MAX_INGREDIENTS}
-      >
-        {(field) => (
-          <>
-            <View className="flex-row gap-3">
-              <TextField label={t('recipes.ingredients.name')} {...field('name')} className="flex-3" />
-              <NumberField isDecimal label={t('common.quantity')} {...field('quantity')} className="flex-2" />
-            </View>
-            <ChoiceField
-              label={t('recipes.ingredients.unit')}
-              options={UNITS}
-              titleOf={(unit) => t(`units.${unit}`)}
-              {...field('unit')}
-            />
-          </>
-        )}
-      </RowsField>
+      <RowsField form={form} layout={ingredientRows} />
     </Form>
   );
 }

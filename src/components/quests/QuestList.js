@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import useHeldRows from '../../hooks/useHeldRows';
 import useLocale from '../../hooks/useLocale';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import { attempt } from '../../services/failures';
+import { openForm } from '../../services/navigation';
 import { completeQuest, readQuests, reopenQuest } from '../../services/quests';
+import AddButton from '../common/AddButton';
 import EmptyState from '../common/EmptyState';
 import List from '../common/List';
 import Loaded from '../common/Loaded';
@@ -14,12 +16,20 @@ import QuestCard from './QuestCard';
 
 const STATUSES = ['active', 'completed'];
 
-export default function QuestList({ onAdd }) {
+export default function QuestList() {
   const { t } = useLocale();
   const [chosenStatus, setChosenStatus] = useState('active');
   const [awardCount, setAwardCount] = useState(0);
   const result = usePagedQuery(readQuests, chosenStatus);
   const [rows, holdRows] = useHeldRows(result.data?.rows, result.data?.status);
+
+  const list = useRef(null);
+
+  function showNewest() {
+    setChosenStatus('active');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  const add = () => openForm('quest', {}, showNewest);
 
   async function changeStatus({ id, status }) {
     holdRows();
@@ -42,6 +52,7 @@ export default function QuestList({ onAdd }) {
           </View>
           <List
             key={status}
+            ref={list}
             data={rows}
             renderItem={({ item }) => <QuestCard quest={item} onPress={() => attempt(changeStatus(item))} />}
             onEndReached={result.loadMore}
@@ -49,10 +60,11 @@ export default function QuestList({ onAdd }) {
               <EmptyState
                 icon="trophy-outline"
                 text={t(`quests.empty.${status}`)}
-                action={status === 'active' && { label: t('quests.addFirst'), onPress: onAdd }}
+                action={status === 'active' && { label: t('quests.addFirst'), onPress: add }}
               />
             }
           />
+          <AddButton label={t('quests.add')} onPress={add} />
         </>
       )}
     </Loaded>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import useLocale from '../../hooks/useLocale';
 import useObstacle from '../../hooks/useObstacle';
+import useToday from '../../hooks/useToday';
 import { attempt } from '../../services/failures';
 import { toggleSessionDone } from '../../services/sessions';
 import Button from '../common/Button';
@@ -14,7 +15,9 @@ import sportPlanner from './sportPlanner';
 
 function DoneBox({ cell }) {
   const { t } = useLocale();
+  const today = useToday();
   const { id, done } = cell.plan;
+  if (cell.date > today && !done) return null;
   return (
     <Touchable
       role="checkbox"
@@ -25,7 +28,7 @@ function DoneBox({ cell }) {
     >
       <CheckMark isChecked={done} />
       <Text variant="label" tone={done ? 'good' : 'muted'} className="flex-1">
-        {t('sport.done')}
+        {t(done ? 'sport.done' : 'sport.toDo')}
       </Text>
     </Touchable>
   );

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import useForm from '../../hooks/useForm';
 import useLocale from '../../hooks/useLocale';
 import { saveWorkout } from '../../services/workouts';
@@ -10,8 +9,17 @@ import RowsField from '../common/form/RowsField';
 import TextField from '../common/form/TextField';
 
 const BLANK_WORKOUT = { name: '', durationMin: '30', intensity: 'medium', exercises: [] };
-const BLANK_EXERCISE = { name: '', sets: '', reps: '', seconds: '' };
 const COUNTS = ['sets', 'reps', 'seconds'];
+const EXERCISE_ROWS = {
+  name: 'exercises',
+  scope: 'workouts.exercises',
+  blankRow: { name: '', sets: '', reps: '', seconds: '' },
+  max: MAX_EXERCISES,
+  columns: [
+    { name: 'name', className: 'flex-1' },
+    ...COUNTS.map((name) => ({ name, className: 'w-13', inputMode: 'numeric' })),
+  ],
+};
 
 const toDraft = (workout, { editable }) => ({
   ...workout,
@@ -38,29 +46,7 @@ export default function WorkoutForm({ workout }) {
         titleOf={(intensity) => t(`workouts.intensities.${intensity}`)}
         {...form.field('intensity')}
       />
-      <RowsField
-        form={form}
-        name="exercises"
-        scope="workouts.exercises"
-        blankRow={BLANK_EXERCISE}
-        max={MAX_EXERCISES}
-      >
-        {(field) => (
-          <>
-            <TextField label={t('workouts.exercises.name')} {...field('name')} />
-            <View className="flex-row gap-2">
-              {COUNTS.map((count) => (
-                <NumberField
-                  key={count}
-                  label={t(`workouts.exercises.${count}`)}
-                  {...field(count)}
-                  className="flex-1"
-                />
-              ))}
-            </View>
-          </>
-        )}
-      </RowsField>
+      <RowsField form={form} layout={EXERCISE_ROWS} />
     </Form>
   );
 }

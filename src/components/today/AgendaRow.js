@@ -6,7 +6,7 @@ import IconTile from '../common/IconTile';
 import RowTime from '../common/RowTime';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { openCell } from '../common/week/slots';
+import { openCell } from '../common/week/cells';
 import mealPlanner from '../menu/mealPlanner';
 import sportPlanner from '../sport/sportPlanner';
 

@@ -1,9 +1,7 @@
 // The parts that every form's schema is made of. Drafts hold what was typed; these turn it into values.
 // A problem's message is a key under `problems`, and its `params` fill the placeholders.
 import * as z from 'zod';
-import { currentLocale } from '../../store/preferences';
 import { isDay, isTime } from '../../utils/days';
-import { readNumber } from '../../utils/numbers';
 import { REMINDER_OFFSETS } from '../../utils/rules/reminders';
 import { characterCount, FIELD_CAPACITY, isVisible } from '../../utils/text';
 import { InvalidDraftError } from '../failures';
@@ -45,7 +43,7 @@ export function refuse(context, message, { params, path, causes } = {}) {
   return z.NEVER;
 }
 
-const isBlank = (value) => value.trim() === '';
+export const isBlank = (typed) => typed.length < FIELD_CAPACITY && typed.trim() === '';
 
 const limitedText = (max, tidy) =>
   z.string().transform((typed, context) => {
@@ -62,23 +60,9 @@ export const line = () => optionalLine().refine(isVisible, 'required');
 
 export const paragraphs = () => limitedText(20_000, (typed) => typed.replaceAll('\0', ''));
 
-export const number = ({ min, max, whole = false, rangeProblem = 'outOfRange' }) =>
-  z.string().transform((typed, context) => {
-    if (isBlank(typed)) return refuse(context, 'required');
-    const { value, problem } = readNumber(typed, { whole, decimalMark: currentLocale().format.decimalMark });
-    if (problem) return refuse(context, problem);
-    return value >= min && value <= max ? value : refuse(context, rangeProblem, { params: { min, max } });
-  });
-
-export const wholeNumber = (min, max) => number({ min, max, whole: true });
-
-export const kcal = () => wholeNumber(0, 5000);
-
-export const people = () => wholeNumber(1, 20);
-
-export const weightKg = () => number({ min: 30, max: 300 });
-
 export const day = () => z.string().refine(isDay, { error: 'notDay', abort: true });
+
+export const dayUpTo = (today) => day().refine((date) => date <= today, 'inFuture');
 
 export const time = () => z.string().refine(isTime, { error: 'notTime', abort: true });
 
@@ -95,7 +79,5 @@ export const rows = (row, { max, typedKeys }) =>
     )
     .refine((list) => list.length <= max, { error: 'tooManyRows', params: { max } })
     .transform((list) => list.filter(Boolean));
-
-export const quantity = () => number({ min: 0.000001, max: 100_000, rangeProblem: 'notQuantity' });
 
 export const chosenId = () => z.string({ error: 'notChosen' });

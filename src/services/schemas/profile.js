@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { GOAL_TYPES, targetProblem } from '../../utils/rules/weight';
-import { kcal, optional, people, refuse, time, weightKg } from './fields';
+import { optional, refuse, time } from './fields';
+import { kcal, people, weightKg } from './numberFields';
 
 export const profileSchema = z
   .object({

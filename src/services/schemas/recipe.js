@@ -1,12 +1,19 @@
 import * as z from 'zod';
 import { MAX_INGREDIENTS, UNITS } from '../../utils/rules/shopping';
-import { kcal, line, quantity, rows, wholeNumber } from './fields';
+import { line, optional, rows } from './fields';
+import { kcal, quantity, servings } from './numberFields';
 
-const ingredient = z.object({ name: line(), quantity: quantity(), unit: z.enum(UNITS) });
+const ingredient = z
+  .object({ name: line(), quantity: optional(quantity()), unit: z.enum(UNITS) })
+  .transform(({ name, quantity: typed, unit }) => ({
+    name,
+    quantity: typed?.value ?? null,
+    unit: typed?.unit ?? unit,
+  }));
 
 export const recipeSchema = z.object({
   name: line(),
-  baseServings: wholeNumber(1, 1000),
+  baseServings: servings(),
   kcalPerServing: kcal(),
   ingredients: rows(ingredient, { max: MAX_INGREDIENTS, typedKeys: ['name', 'quantity'] }),
 });

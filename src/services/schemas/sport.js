@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { INTENSITIES, MAX_EXERCISES } from '../../utils/rules/calories';
-import { chosenId, line, optional, rows, wholeNumber } from './fields';
+import { chosenId, line, optional, rows } from './fields';
+import { minutes, wholeNumber } from './numberFields';
 
 const exercise = z
   .object({
     name: line(),
-    sets: optional(wholeNumber(1, 100)),
-    reps: optional(wholeNumber(1, 10_000)),
-    seconds: optional(wholeNumber(1, 86_400)),
+    sets: optional(wholeNumber(1, 100, 'x|set|serie')),
+    reps: optional(wholeNumber(1, 10_000, 'x|rep|repetition|fois')),
+    seconds: optional(wholeNumber(1, 86_400, 's|sec|seconde?')),
   })
   .refine(({ reps, seconds }) => reps === null || seconds === null, {
     error: 'repsOrSeconds',
@@ -16,7 +17,7 @@ const exercise = z
 
 export const workoutSchema = z.object({
   name: line(),
-  durationMin: wholeNumber(1, 1440),
+  durationMin: minutes(),
   intensity: z.enum(INTENSITIES),
   exercises: rows(exercise, { max: MAX_EXERCISES, typedKeys: ['name', 'sets', 'reps', 'seconds'] }),
 });

@@ -3,7 +3,8 @@ import { LAST_DAY } from '../../utils/days';
 import { MONTHLY_PLACES, REPEAT_UNITS } from '../../utils/rules/repeat';
 import { ruleFrom, scopesOf } from '../../utils/rules/taskDraft';
 import { TIMED_OFFSETS } from '../../utils/rules/taskRings';
-import { day, line, optional, paragraphs, refuse, time, wholeNumber } from './fields';
+import { day, line, optional, paragraphs, refuse, time } from './fields';
+import { wholeNumber } from './numberFields';
 
 const fitsAfter = (date, repeat, ruleBefore) =>
   scopesOf(ruleFrom(date, repeat, ruleBefore), ruleBefore).length > 0;
@@ -13,7 +14,7 @@ export const repeatSchema = (date, ruleBefore) =>
   z
     .object({
       unit: z.enum(REPEAT_UNITS),
-      every: wholeNumber(1, 999),
+      every: wholeNumber(1, 999, ''),
       weekdays: z.string({ error: 'noWeekday' }),
       monthly: z.enum(MONTHLY_PLACES),
       afterDone: z.boolean(),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { day, weightKg } from './fields';
+import { dayUpTo } from './fields';
+import { weightKg } from './numberFields';
 
-export const weightSchema = (today) =>
-  z.object({ date: day().refine((date) => date <= today, 'inFuture'), kg: weightKg() });
+export const weightSchema = (today) => z.object({ date: dayUpTo(today), kg: weightKg() });

@@ -11,39 +11,47 @@ export const kcalBurnedBy = ({ durationMin, intensity }) => durationMin * KCAL_P
 
 export const slotTime = (slot, profile) => (slot === 'morning' ? profile.morningTime : profile.eveningTime);
 
-export const isEaten = (meal, today) => meal.eaten || meal.date < today;
+export const isEaten = (meal, today) => meal.eaten || (meal.date < today && !meal.isHistory);
 
-/** One day's figures, from its meals and sessions. A meal is one serving, however many people share it. */
-export function dayFigures({ date, meals, sessions, target, today }) {
-  const eatenMeals = meals.filter((meal) => isEaten(meal, today));
+const kcalOf = (food) => sum(food.map(({ kcal }) => kcal));
+
+/** 'finished', 'unfinished' for today, or 'unknown': a day with no food recorded is not a day of fasting. */
+function stateOf(date, today, hasFood) {
+  if (!hasFood || date > today) return 'unknown';
+  return date < today ? 'finished' : 'unfinished';
+}
+
+/** One day's figures. A meal is one serving, however many people share it. */
+export function dayFigures({ date, meals, otherFood, sessions, target, today }) {
+  const food = [...meals.filter((meal) => isEaten(meal, today)), ...otherFood];
   const doneSessions = sessions.filter((session) => session.done);
-  const eaten = sum(eatenMeals.map((meal) => meal.kcalPerServing));
+  const eaten = kcalOf(food);
   const burned = sum(doneSessions.map((session) => session.kcalBurned));
   return {
     date,
-    planned: sum(meals.map((meal) => meal.kcalPerServing)),
+    state: stateOf(date, today, food.length > 0),
+    planned: kcalOf(meals),
+    other: kcalOf(otherFood),
     eaten,
     burned,
     target,
     balance: eaten - burned - target,
     workoutsDone: doneSessions.length,
-    // A day with nothing recorded is unknown, not a day of fasting.
-    isLogged: date <= today && eatenMeals.length + doneSessions.length > 0,
   };
 }
 
-const averageOf = (days, key) => ({
-  average: days.length > 0 ? sum(days.map((day) => day[key])) / days.length : null,
-  dayCount: days.length,
-});
+function averageOf(days, key) {
+  const total = sum(days.map((day) => day[key]));
+  return { total, dayCount: days.length, average: days.length > 0 ? total / days.length : null };
+}
 
-/** Calories are averaged over the logged days; workouts and tasks over the days that have begun. */
+/** Intake is averaged over the finished days that have food, and the rest over the days that have begun. */
 export function weekAverages(days, today) {
-  const logged = days.filter((day) => day.isLogged);
-  const begun = days.filter((day) => day.date <= today);
+  const finished = days.filter(({ state }) => state === 'finished');
+  const begun = days.filter(({ date }) => date <= today);
   return {
-    kcalIn: averageOf(logged, 'eaten'),
-    kcalOut: averageOf(logged, 'burned'),
+    kcalIn: averageOf(finished, 'eaten'),
+    kcalOut: averageOf(begun, 'burned'),
     workouts: averageOf(begun, 'workoutsDone'),
     tasks: averageOf(begun, 'tasksDone'),
   };

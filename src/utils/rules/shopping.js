@@ -1,36 +1,78 @@
-import { memoize } from '../memoize';
-import { matchKey } from '../text';
+// The menu's lines are never stored. They are what a week needs, set against what was bought for it:
+// a purchase is { bought, cleared }, where `cleared` is the part of `bought` that has left the list.
+import { ascending } from '../records';
+import { matchKey, searchKey } from '../text';
 
-export const UNITS = ['g', 'kg', 'ml', 'l', 'pcs', 'tbsp', 'tsp'];
+const UNIT_NAMES = {
+  g: /^(g|gr|gram|gramme)s?$/,
+  kg: /^(kg|kilo|kilogram|kilogramme)s?$/,
+  ml: /^(ml|millilitre|milliliter)s?$/,
+  l: /^(l|litres?|liters?)$/,
+  pcs: /^(pc|piece)s?$/,
+  tbsp: /^(tbsp|tablespoons?|cas|cs|cuilleres?asoupe)$/,
+  tsp: /^(tsp|teaspoons?|cac|cc|cuilleres?acafe)$/,
+};
+
+export const UNITS = Object.keys(UNIT_NAMES);
 export const MAX_INGREDIENTS = 100;
+export const NOTHING_BOUGHT = { bought: 0, cleared: 0 };
 
 // Sums of fractions differ in their last digits, depending on the order of the meals.
 const ROUNDING_NOISE = 1e-9;
 
 const isMore = (quantity, than) => quantity > than * (1 + ROUNDING_NOISE);
 
-const nameKey = memoize(matchKey);
-const lineKey = ({ name, unit }) => `${unit} ${nameKey(name)}`;
+/** The one of `UNITS` that a word of either language names, if any. */
+export const unitNamed = (word) =>
+  UNITS.find((unit) => UNIT_NAMES[unit].test(searchKey(word).replace(/[. ]/g, '')));
 
-/** One line for each name and unit among the ingredients of a week's meals, scaled to each meal's people. */
+/** Pieces are bought whole. */
+export const toBuy = ({ quantity, unit }) =>
+  unit === 'pcs' ? Math.ceil(quantity * (1 - ROUNDING_NOISE)) : quantity;
+
+/**
+ * What is needed of each name and unit among the ingredients of a week's meals, scaled to each meal's people.
+ * Something without a quantity, such as salt, has no unit and is needed once.
+ */
 export function sumIngredients(uses) {
-  const lines = new Map();
-  for (const { name, unit, quantity, people, baseServings } of uses) {
-    const key = lineKey({ name, unit });
-    if (!lines.has(key)) lines.set(key, { name, unit, quantity: 0 });
-    lines.get(key).quantity += (quantity * people) / baseServings;
+  const needs = new Map();
+  for (const { name, quantity, people, baseServings, ...use } of uses) {
+    const unit = quantity === null ? '' : use.unit;
+    const lineKey = `${unit} ${matchKey(name)}`;
+    if (!needs.has(lineKey)) needs.set(lineKey, { lineKey, name, unit, quantity: unit ? 0 : 1 });
+    if (unit) needs.get(lineKey).quantity += (quantity * people) / baseServings;
   }
-  return [...lines.values()];
+  return [...needs.values()].sort(
+    ascending(
+      ({ name }) => searchKey(name),
+      ({ unit }) => unit,
+    ),
+  );
 }
 
-/** New lines with the id and tick of the item they match. A cleared one stays away until more is needed. */
-export function carryOver(lines, items) {
-  const itemsByKey = new Map(items.map((item) => [lineKey(item), item]));
-  return lines.map((line) => {
-    const { id = null, checked = false, clearedQuantity = null } = itemsByKey.get(lineKey(line)) ?? {};
-    const staysCleared = clearedQuantity !== null && !isMore(line.quantity, clearedQuantity);
-    return { ...line, id, checked, clearedQuantity: staysCleared ? clearedQuantity : null };
-  });
+/** A ticked line for what was bought and not cleared, then an open one for the rest; either may be missing. */
+export function linesOf(need, { bought, cleared } = NOTHING_BOUGHT) {
+  const line = (id, quantity, state) => ({ ...need, id, quantity: need.unit ? quantity : null, ...state });
+  const covered = Math.min(bought, need.quantity);
+  const isTicked = isMore(covered, cleared);
+  const openId = isTicked ? `more/${need.lineKey}` : need.lineKey;
+  return [
+    isTicked && line(need.lineKey, covered - cleared, { checked: true, isMore: false }),
+    isMore(need.quantity, bought) &&
+      line(openId, need.quantity - bought, { checked: false, isMore: bought > 0 }),
+  ].filter(Boolean);
+}
+
+/** The one of `namesakes` that a new extra joins, as it then is; undefined if its unit keeps it apart. */
+export function joinedExtra(extra, namesakes) {
+  const agrees = ({ quantity, unit }) =>
+    quantity === null || extra.quantity === null || matchKey(unit) === matchKey(extra.unit);
+  const same = namesakes.find(agrees);
+  if (!same) return undefined;
+  if (same.checked) return { ...same, ...extra, checked: false };
+  return extra.quantity === null
+    ? same
+    : { ...same, quantity: (same.quantity ?? 0) + extra.quantity, unit: extra.unit };
 }
 
 /** Two decimals, or as many more as it takes for a small quantity to keep three digits. */

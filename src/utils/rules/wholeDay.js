@@ -1,6 +1,6 @@
 // One day's tasks, events, workouts and meals in one list. A row is { id, kind, item, time, isOver }.
 import { ascending } from '../records';
-import { isEaten, MEAL_SLOTS } from './calories';
+import { isEaten } from './calories';
 
 // Sorts before every clock time.
 const ALL_DAY = '';
@@ -14,7 +14,6 @@ function timeReached(day, { today, time }) {
 function rowsOf({ tasks, doneOnArrival, events, sessions, meals }, today, reached) {
   const doneIds = new Set(doneOnArrival);
   const allDay = events.allDay.map((occurrence) => ({ occurrence, startTime: ALL_DAY, endTime: '24:00' }));
-  const mealsInOrder = MEAL_SLOTS.flatMap((slot) => meals.filter((meal) => meal.slot === slot));
   const row = (kind, item, time, isOver, id = item.id) => ({ id, kind, item, time, isOver });
   return [
     ...[...allDay, ...events.timed].map((part) =>
@@ -22,7 +21,7 @@ function rowsOf({ tasks, doneOnArrival, events, sessions, meals }, today, reache
     ),
     ...sessions.map((session) => row('session', session, session.time, session.done)),
     ...tasks.map((task) => row('task', task, task.time, doneIds.has(task.id))),
-    ...mealsInOrder.map((meal) => row('meal', meal, null, isEaten(meal, today))),
+    ...meals.map((meal) => row('meal', meal, null, isEaten(meal, today))),
   ];
 }
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import useLocale from '../../../hooks/useLocale';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import { attempt } from '../../../services/failures';
@@ -7,22 +6,26 @@ import { openForm } from '../../../services/navigation';
 import AddButton from '../AddButton';
 import confirmDelete from '../confirmDelete';
 import EmptyState from '../EmptyState';
-import TextField from '../form/TextField';
 import List from '../List';
 import Loaded from '../Loaded';
 import RecordRow from '../RecordRow';
 import Screen from '../Screen';
+import SearchField from '../SearchField';
 
 /**
  * The screen that lists recipes or workouts. A `catalogue` is
  * { route, scope, icon, query, detailOf, countUses, remove }, worded by the strings under `scope`.
  */
-export default function CatalogueList({ catalogue, isSearchable = false }) {
+export default function CatalogueList({ catalogue }) {
   const { t } = useLocale();
-  const [typed, setTyped] = useState('');
-  const result = usePagedQuery(catalogue.query, typed);
+  const [filter, setFilter] = useState({ search: '' });
+  const result = usePagedQuery(catalogue.query, filter);
   const { route, scope } = catalogue;
-  const add = () => openForm(route);
+
+  // What was just saved goes to the top, where neither the search nor the alphabet can hide it.
+  const add = () => openForm(route, {}, (firstId) => setFilter({ search: '', firstId }));
+  const edit = (id) =>
+    openForm(route, { id }, () => filter.search !== '' && setFilter({ ...filter, firstId: id }));
 
   async function askToDelete({ id, name }) {
     const count = await catalogue.countUses(id);
@@ -34,7 +37,7 @@ export default function CatalogueList({ catalogue, isSearchable = false }) {
     <RecordRow
       name={item.name}
       detail={catalogue.detailOf(item, t)}
-      onOpen={() => openForm(route, { id: item.id })}
+      onOpen={() => edit(item.id)}
       onDelete={() => attempt(askToDelete(item), 'failures.read')}
     />
   );
@@ -49,14 +52,11 @@ export default function CatalogueList({ catalogue, isSearchable = false }) {
 
   return (
     <Screen title={t(`${scope}.title`)}>
-      {isSearchable && (
-        <View className="px-4 pb-3">
-          <TextField label={t('common.search')} value={typed} onChange={setTyped} />
-        </View>
-      )}
+      <SearchField value={filter.search} onChange={(search) => setFilter({ search })} className="mx-4 mb-3" />
       <Loaded result={result}>
         {({ rows, search }) => (
           <List
+            key={filter.firstId}
             data={rows}
             renderItem={renderRow}
             onEndReached={result.loadMore}

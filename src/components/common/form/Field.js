@@ -4,7 +4,7 @@ import Text from '../Text';
 import { RevealContext } from './FormBody';
 
 export const inputFrame = (error, isCompact) =>
-  `rounded-field border bg-surface ${isCompact ? 'min-h-11 px-3' : 'min-h-14 px-4'} ${error ? 'border-danger' : 'border-edge'}`;
+  `rounded-field border bg-surface ${isCompact ? 'min-h-11 px-2' : 'min-h-14 px-4'} ${error ? 'border-danger' : 'border-edge'}`;
 
 /** A label above a control, and its error or hint below. A `focusRequest` brings an error to notice. */
 export default function Field({ label, error, hint, focusRequest, className = '', children }) {

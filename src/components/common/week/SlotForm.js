@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 import useLocale from '../../../hooks/useLocale';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import { openForm } from '../../../services/navigation';
@@ -7,9 +7,11 @@ import { closeSheet } from '../../../store/overlays';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import Field from '../form/Field';
-import TextField from '../form/TextField';
 import Icon from '../Icon';
+import { useKeyboardState } from '../keyboard';
 import Loaded from '../Loaded';
+import Notice from '../Notice';
+import SearchField from '../SearchField';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
@@ -36,29 +38,50 @@ function Choice({ name, detail, isChosen, onPress }) {
 }
 
 /**
- * The sheet of a `SlotGrid` cell: one choice from a `catalogue`, any other fields, Save and Clear.
+ * The sheet of a `SlotGrid` cell: the field `choiceName`, chosen from a `catalogue`, any others, Save and Clear.
  * `CatalogueList` describes a catalogue.
  */
-export default function SlotForm({ form, choice, catalogue, onClear, children }) {
+export default function SlotForm({ form, choiceName, catalogue, plan, onClear, onReopen, children }) {
   const { t } = useLocale();
-  const [typed, setTyped] = useState('');
-  const result = usePagedQuery(catalogue.query, typed);
+  const choice = form.field(choiceName);
+  const [filter, setFilter] = useState({ search: '', firstId: choice.value });
+  const result = usePagedQuery(catalogue.query, filter);
   const { scope } = catalogue;
 
-  function createFirst() {
+  // Above a keyboard there is room for the list and either the search or the rest, not both.
+  const isKeyboardUp = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [hasSearchFocus, setHasSearchFocus] = useState(false);
+
+  function create() {
     closeSheet();
-    openForm(catalogue.route);
+    openForm(catalogue.route, {}, (id) => onReopen({ ...form.draft, [choiceName]: id }));
+  }
+
+  function choose(id) {
+    Keyboard.dismiss();
+    choice.onChange(id);
   }
 
   function renderForm({ rows, search }) {
+    const createLabel = t(`${scope}.addFirst`);
     if (rows.length === 0 && search === '') {
-      const action = { label: t(`${scope}.addFirst`), onPress: createFirst };
-      return <EmptyState icon={catalogue.icon} text={t(`${scope}.empty`)} action={action} />;
+      return (
+        <EmptyState
+          icon={catalogue.icon}
+          text={t(`${scope}.empty`)}
+          action={{ label: createLabel, onPress: create }}
+        />
+      );
     }
     return (
       <>
-        {(rows.length >= SEARCH_FROM || search !== '') && (
-          <TextField label={t('common.search')} value={typed} onChange={setTyped} />
+        {(rows.length >= SEARCH_FROM || search !== '') && (!isKeyboardUp || hasSearchFocus) && (
+          <SearchField
+            value={filter.search}
+            onChange={(typed) => setFilter({ search: typed, firstId: typed === '' ? choice.value : null })}
+            onFocus={() => setHasSearchFocus(true)}
+            onBlur={() => setHasSearchFocus(false)}
+          />
         )}
         <Field error={choice.error} focusRequest={choice.focusRequest} className="shrink">
           <FlatList
@@ -70,23 +93,43 @@ export default function SlotForm({ form, choice, catalogue, onClear, children })
                 name={item.name}
                 detail={catalogue.detailOf(item, t)}
                 isChosen={item.id === choice.value}
-                onPress={() => choice.onChange(item.id)}
+                onPress={() => choose(item.id)}
               />
             )}
             ListEmptyComponent={<Text tone="muted">{t('common.noMatch')}</Text>}
+            ListFooterComponent={
+              <Button kind="text" icon="add" title={createLabel} onPress={create} className="self-start" />
+            }
             onEndReached={result.loadMore}
             keyboardShouldPersistTaps="handled"
             className="max-h-72"
           />
         </Field>
-        {children}
-        <View className="flex-row gap-2">
-          {onClear && <Button kind="outline" title={t('common.clear')} onPress={onClear} className="grow" />}
-          <Button title={t('common.save')} onPress={() => form.submit(closeSheet)} className="grow" />
-        </View>
+        {!(isKeyboardUp && hasSearchFocus) && (
+          <>
+            {children}
+            <View className="flex-row gap-2">
+              {plan && !plan.isHistory && (
+                <Button kind="outline" title={t('common.clear')} onPress={onClear} className="grow" />
+              )}
+              <Button title={t('common.save')} onPress={() => form.submit(closeSheet)} className="grow" />
+            </View>
+          </>
+        )}
       </>
     );
   }
 
-  return <Loaded result={result}>{renderForm}</Loaded>;
+  return (
+    <>
+      {Boolean(plan?.isHistory) && !isKeyboardUp && (
+        <Notice
+          icon="time-outline"
+          text={t('slots.history', { name: plan.name })}
+          action={{ label: t('common.clear'), onPress: onClear }}
+        />
+      )}
+      <Loaded result={result}>{renderForm}</Loaded>
+    </>
+  );
 }

@@ -7,8 +7,8 @@ import { longPress } from '../gestures';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import { cellName, confirmClear, openCell } from './cells';
 import DayBadge from './DayBadge';
-import { cellName, confirmClear, openCell } from './slots';
 
 function EmptyCell({ cell, onOpen }) {
   return (
@@ -58,7 +58,7 @@ export default function SlotGrid({ monday, planner, plans, defaults, header, det
     const cell = { ...defaults, date, slot, plan, name: cellName({ date, slot }, locale) };
     const clear = () => confirmClear(planner, cell);
     const open = () => openCell(planner, cell);
-    if (!plan) return <EmptyCell key={slot} cell={cell} onOpen={open} />;
+    if (!plan || plan.isHistory) return <EmptyCell key={slot} cell={cell} onOpen={open} />;
     return (
       <PlannedCell
         key={slot}

@@ -42,7 +42,6 @@ export default {
     note: 'Note',
     links: {
       title: 'Links',
-      row: 'Link %{number}',
       add: 'Add link',
       remove: 'Remove link %{number}',
       full: 'A dream can have at most %{max} links.',

@@ -42,7 +42,6 @@ export default {
     note: 'Note',
     links: {
       title: 'Liens',
-      row: 'Lien %{number}',
       add: 'Ajouter un lien',
       remove: 'Retirer le lien %{number}',
       full: 'Un rêve peut avoir %{max} liens au plus.',

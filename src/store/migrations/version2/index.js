@@ -1,3 +1,4 @@
+import food from './food';
 import tasks from './tasks';
 
-export default [...tasks];
+export default [...tasks, ...food];

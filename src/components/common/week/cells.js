@@ -18,7 +18,23 @@ export async function confirmClear(planner, cell) {
   if (await askToConfirm(question)) await attempt(planner.clear(cell).then(closeSheet));
 }
 
-export function openCell(planner, cell) {
+/** Asks before a save takes the place of what the dashboard counts as eaten or burned. */
+export function confirmReplace({ name }, kcal) {
+  const { t } = currentLocale();
+  return askToConfirm({
+    title: t('slots.replaceTitle', { name }),
+    message: t('slots.replaceMessage', { kcal }),
+    action: t('slots.replace'),
+    icon: 'swap-horizontal',
+  });
+}
+
+/** `draft` is for a sheet that opens again, after a detour to create what it offers. */
+export function openCell(planner, cell, draft) {
   const onClear = cell.plan && (() => confirmClear(planner, cell));
-  openSheet(cellName(cell, currentLocale()), <planner.Form cell={cell} onClear={onClear} />);
+  const onReopen = (next) => openCell(planner, cell, next);
+  openSheet(
+    cellName(cell, currentLocale()),
+    <planner.Form cell={cell} draft={draft} onClear={onClear} onReopen={onReopen} />,
+  );
 }
