@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { enableScreens } from 'react-native-screens';
 import TabBar, { TAB_ICONS } from '../../src/components/shell/TabBar';
 import useReminders from '../../src/hooks/useReminders';
-import { startCalendarSync } from '../../src/services/calendarSync';
+import { startCalendarSync } from '../../src/services/calendar/sync';
 import { IS_BROWSER } from '../../src/utils/platform';
 
 // Hides the other tabs as on a phone; a browser would otherwise let them take the focus.

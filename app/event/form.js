@@ -1,7 +1,7 @@
 import EventForm from '../../src/components/calendar/EventForm';
 import EditorScreen from '../../src/components/common/form/EditorScreen';
 import useDayParam from '../../src/hooks/useDayParam';
-import { readEvent } from '../../src/services/events';
+import { readEvent } from '../../src/services/calendar/events';
 
 export default function EventFormRoute() {
   const day = useDayParam();

@@ -1,7 +1,7 @@
 import { defineQuery } from '../store/database';
 import { slotTime } from '../utils/rules/calories';
 import { layOutDay } from '../utils/rules/weekLayout';
-import { selectOccurrences } from './events';
+import { selectOccurrences } from './calendar/weeks';
 import { selectMeals } from './meals';
 import { selectProfile } from './profile';
 import { selectSessions } from './sessions';

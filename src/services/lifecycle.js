@@ -7,7 +7,7 @@ import { NewerDatabaseError } from '../store/migrate';
 import { followMinutes, refreshMoment } from '../store/moment';
 import { forgetPreferences, loadPreferences, markOnboarded, refreshLocale } from '../store/preferences';
 import { forgetSteps } from '../store/undoHistory';
-import { switchCalendarSync } from './calendarSync';
+import { switchCalendarSync } from './calendar/sync';
 import { attempt } from './failures';
 import { readProfile } from './profile';
 import { allowReminders, cancelAllReminders } from './reminders/engine';

@@ -1,6 +1,7 @@
 // One contract for the stand-in and for the real adapter over a fake of expo-calendar.
 import { Platform } from 'react-native';
 import { DeviceCalendar as adapter } from '../../src/services/device/deviceCalendar';
+import { LAST_DAY } from '../../src/utils/days';
 import { agenda } from '../fakes/expoCalendar';
 import { control, DeviceCalendar as standIn } from '../fakes/memoryCalendar';
 import { phone } from '../fakes/phone';
@@ -83,4 +84,19 @@ test('the adapter writes an all-day event in its platform’s way', async () => 
       ios: { startDate: '2027-07-13T22:00:00.000Z', endDate: '2027-07-15T21:59:59.000Z' },
     }),
   ]);
+});
+
+test('the adapter gives a series a last day, moves it and takes it away', async () => {
+  const series = { ...TIMED, recurrence: 'weekly', clockMinutes: 60 };
+  const count = async () => (await adapter.events(...YEAR)).length;
+  const id = await adapter.create('home', { ...series, until: '2027-01-20' });
+  expect(await count()).toBe(3);
+  expect(await adapter.find(id)).toMatchObject({
+    recurrence: 'weekly',
+    repeatsUntil: Date.parse('2027-01-20T22:59Z'),
+  });
+  await adapter.update(id, { schedule: { ...series, until: '2027-01-19' } });
+  expect(await count()).toBe(2);
+  await adapter.update(id, { schedule: { ...series, until: LAST_DAY } });
+  expect(await count()).toBe(52);
 });

@@ -18,6 +18,7 @@ export const agenda = {
     agenda.permission.reset();
     agenda.events = new Map();
     agenda.failing = [];
+    agenda.stalling = [];
     agenda.calendars = [
       { id: 'home', title: 'Home', allowsModifications: true },
       { id: 'work', title: 'Work', allowsModifications: true },
@@ -28,7 +29,7 @@ export const agenda = {
 
   /** An event made in the phone's own app. `skipped` starts and `alsoAfterDays` shape a series. */
   add(event) {
-    const id = String(++lastId);
+    const id = event.id ?? (IS_ANDROID ? String(++lastId) : `5F0C-${++lastId}`);
     agenda.events.set(id, {
       calendarId: 'home',
       allDay: false,
@@ -58,7 +59,8 @@ agenda.reset();
 
 const toIso = (dateTime) => dateTime.toUTC().toISO();
 
-function guard(name) {
+async function guard(name) {
+  if (agenda.stalling.includes(name)) await new Promise((resolve) => (agenda.answer = resolve));
   if (agenda.permission.state !== 'granted') throw new Error('Calendar permission is required');
   if (agenda.failing.includes(name)) throw new Error(`${name} failed`);
 }
@@ -69,7 +71,7 @@ function existing(id) {
   throw Object.assign(new Error(`Event with id ${id} could not be found`), { code });
 }
 
-function serialize({ skipped, alsoAfterDays, ...event }) {
+function serialize({ skipped, alsoAfterDays, hasDuration, ...event }) {
   if (IS_ANDROID) return { title: null, notes: null, location: null, recurrenceRule: null, ...event };
   const daysOfTheWeek = alsoAfterDays && [{ dayOfTheWeek: 1 }, { dayOfTheWeek: 3 }];
   const recurrenceRule = event.recurrenceRule && { ...event.recurrenceRule, daysOfTheWeek };
@@ -78,13 +80,13 @@ function serialize({ skipped, alsoAfterDays, ...event }) {
 
 function occurrences(event, until) {
   if (!event.recurrenceRule) return [event];
-  const { frequency, interval = 1, occurrence = Infinity } = event.recurrenceRule;
+  const { frequency, interval = 1, occurrence = Infinity, endDate } = event.recurrenceRule;
   const first = DateTime.fromISO(event.startDate, { zone: event.timeZone ?? phone.zone });
   const length = Date.parse(event.endDate) - first.toMillis();
   const starts = [];
   for (let count = 0; count < occurrence; count += 1) {
     const start = first.plus({ [UNITS[frequency]]: count * interval });
-    if (start.toMillis() > until) break;
+    if (start.toMillis() > until || start.toMillis() > Date.parse(endDate)) break;
     if (frequency !== 'monthly' || start.day === first.day) starts.push(start);
     if (event.alsoAfterDays) starts.push(start.plus({ days: event.alsoAfterDays }));
   }
@@ -103,17 +105,31 @@ function checkWrite({ startDate, endDate, timeZone, allDay, recurrenceRule }) {
   if (allDay && startDate && timeZone !== 'UTC') throw new Error('An all-day event must be in UTC');
 }
 
+// iOS takes a place only with its `coords`, and reports them as `coord`.
+function storedAlarm({ structuredLocation: { coords, ...place } = {}, ...alarm }) {
+  return coords ? { ...alarm, structuredLocation: { ...place, coord: coords } } : alarm;
+}
+
+function stored(details) {
+  const rule = details.recurrenceRule;
+  return {
+    ...details,
+    ...(details.alarms && { alarms: details.alarms.map(storedAlarm) }),
+    ...(IS_ANDROID && rule && !rule.endDate && !rule.occurrence && { hasDuration: true }),
+  };
+}
+
 export const getCalendarPermissionsAsync = () => agenda.permission.read();
 export const requestCalendarPermissionsAsync = () => agenda.permission.prompt();
 
 export async function getCalendarsAsync(entityType) {
-  guard('list');
+  await guard('list');
   if (!IS_ANDROID && entityType !== EntityTypes.EVENT) throw new Error('Reminders permission is required');
   return agenda.calendars;
 }
 
 export async function getEventsAsync(calendarIds, from, to) {
-  guard('events');
+  await guard('events');
   if (calendarIds.length === 0) throw new Error('getEventsAsync must be called with a non-empty array');
   const isReturned = (start, end) => (IS_ANDROID ? start >= from && end <= to : start < to && end > from);
   return agenda
@@ -125,24 +141,23 @@ export async function getEventsAsync(calendarIds, from, to) {
 }
 
 export async function getEventAsync(id) {
-  guard('get');
-  const event = serialize(existing(id));
-  const isEndless = event.recurrenceRule && !event.recurrenceRule.occurrence;
-  return IS_ANDROID && isEndless ? { ...event, endDate: '' } : event;
+  await guard('get');
+  const event = existing(id);
+  return { ...serialize(event), ...(event.hasDuration && { endDate: '' }) };
 }
 
 export async function createEventAsync(calendarId, details) {
-  guard('create');
+  await guard('create');
   checkWrite(details);
-  return agenda.add({ ...details, calendarId });
+  return agenda.add({ ...stored(details), calendarId });
 }
 
 export async function updateEventAsync(id, details, { futureEvents } = {}) {
-  guard('update');
+  await guard('update');
   checkWrite(details);
   if (IS_ANDROID && !agenda.events.has(id)) return;
   const event = existing(id);
-  if (IS_ANDROID && event.recurrenceRule && details.startDate && !details.recurrenceRule) {
+  if (event.hasDuration && details.endDate && !stored(details).hasDuration) {
     throw new Error('DTEND and DURATION');
   }
   if (!IS_ANDROID && event.recurrenceRule && !futureEvents) {
@@ -151,11 +166,11 @@ export async function updateEventAsync(id, details, { futureEvents } = {}) {
   const wiped = IS_ANDROID
     ? { alarms: [], timeZone: phone.zone }
     : { title: '', notes: '', location: '', alarms: [], allDay: false };
-  Object.assign(event, wiped, details, details.recurrenceRule && { alsoAfterDays: undefined });
+  Object.assign(event, wiped, stored(details), details.recurrenceRule && { alsoAfterDays: undefined });
 }
 
 export async function deleteEventAsync(id, { futureEvents } = {}) {
-  guard('delete');
+  await guard('delete');
   if (!IS_ANDROID && agenda.events.get(id)?.recurrenceRule && !futureEvents) return;
   if (!agenda.events.delete(id) && IS_ANDROID) throw new Error(`Event with id '${id}' could not be deleted`);
 }

@@ -4,32 +4,32 @@ import { agenda } from '../fakes/expoCalendar';
 import { tray } from '../fakes/expoNotifications';
 import { phone } from '../fakes/phone';
 import { disk } from '../fakes/sqlite';
-import { choose, launch, namesOf, openTab, pick, press, query, resume, screen, type } from '../support/app';
-import { eventNames } from '../support/calendar';
+import {
+  choose,
+  launch,
+  namesOf,
+  openTab,
+  pick,
+  press,
+  query,
+  resume,
+  screen,
+  settle,
+  type,
+} from '../support/app';
+import {
+  addChoir,
+  AT_TWO,
+  changeOnPhone,
+  eventNames,
+  eventsInWeekOf,
+  launchSynced,
+  saveFor,
+} from '../support/calendar';
 import { logged } from '../support/logged';
-import { openDatabase } from '../support/records';
+import { storeTask } from '../support/records';
 
-const AT_TWO = { startDate: '2027-01-06T13:00:00.000Z', endDate: '2027-01-06T14:00:00.000Z' };
 const BANNER = 'Phone calendar not connected';
-
-async function launchSynced(url = '/calendar') {
-  await openDatabase();
-  disk.exec('UPDATE profile SET calendarSync = 1');
-  await launch({ url });
-}
-
-/** Adds "Choir" for today from 11:00 to 12:00, choosing each of `choices`. */
-async function addChoir(...choices) {
-  await press('Add event');
-  type('Title', 'Choir');
-  for (const choice of choices) await choose(choice);
-  await press('Save');
-}
-
-async function changeOnPhone(fields) {
-  Object.assign(agenda.all()[0], fields);
-  await resume();
-}
 
 describe('reading', () => {
   test('acceptance 9: an event made on the phone at 14:00 shows at 14:00 with the badge, read-only', async () => {
@@ -56,7 +56,8 @@ describe('reading', () => {
     agenda.permission.state = 'unasked';
     agenda.add({ ...AT_TWO });
     await launch({ url: '/calendar' });
-    expect(screen.getByText('Sync is switched off.')).toBeVisible();
+    expect(screen.getByText(BANNER)).toBeVisible();
+    expect(query('button', 'Open Settings')).toBeNull();
     for (const expected of [['(No title), Wednesday, 14:00–15:00, phone calendar'], []]) {
       await press('Settings');
       await press('Sync with the phone’s calendar', 'switch');
@@ -119,21 +120,22 @@ describe('an event that the app wrote to the phone', () => {
     await press('Choir');
     type('Title', 'Rehearsal');
     await pick('Start time', '15:00');
-    await press('Save');
+    await saveFor('The whole series');
     expect(agenda.all()).toMatchObject([
       { ...added, title: 'Rehearsal', startDate: '2027-01-06T14:00:00.000Z' },
     ]);
 
     await press('Rehearsal');
     await choose('None');
-    await press('Save');
+    await saveFor('The whole series');
     expect(agenda.all()).toMatchObject([added]);
     expect(agenda.all()[0].recurrenceRule).toBeUndefined();
   });
 
   test('follows a move, a skipped occurrence and a deletion made on the phone', async () => {
     await addChoir('Home', 'Weekly', 'At time');
-    await changeOnPhone({ title: 'Moved', ...AT_TWO, skipped: ['2027-01-13T13:00:00.000Z'] });
+    await changeOnPhone({ title: 'Moved' });
+    await changeOnPhone({ ...AT_TWO, skipped: ['2027-01-13T13:00:00.000Z'] });
     expect(tray.pending().slice(0, 2)).toMatchObject([
       { title: 'Moved', at: '2027-01-06T13:00:00.000Z' },
       { title: 'Moved', at: '2027-01-20T13:00:00.000Z' },
@@ -152,7 +154,7 @@ describe('an event that the app wrote to the phone', () => {
     await press('Choir, Friday');
     expect(query('button', 'Start time')).toBeNull();
     type('Title', 'Rehearsal');
-    await press('Save');
+    await saveFor('The whole series');
     expect(eventNames().map((name) => name.split(', 11')[0])).toEqual([
       'Rehearsal, Wednesday',
       'Rehearsal, Friday',
@@ -171,21 +173,21 @@ describe('an event that the app wrote to the phone', () => {
   test('keeps what was changed on the phone while its form was open', async () => {
     await addChoir('Home', 'Weekly');
     await press('Choir');
+    await changeOnPhone({ title: 'Moved' });
     await changeOnPhone({
-      title: 'Moved',
       ...AT_TWO,
       recurrenceRule: { frequency: 'weekly', interval: 2, occurrence: 5 },
     });
     const onPhone = structuredClone(agenda.all());
 
     await pick('Start time', '09:00');
-    await press('Save');
+    await saveFor('The whole series');
     expect(screen.getByText(/rule that was set on your phone/)).toBeVisible();
     expect(logged.take()).toMatch('failures.phoneRule');
 
     await pick('Start time', '11:00');
     await choose('At time');
-    await press('Save');
+    await saveFor('The whole series');
     expect(agenda.all()).toEqual(onPhone);
     expect(tray.pending()[0]).toMatchObject({ title: 'Moved', at: AT_TWO.startDate });
   });
@@ -251,8 +253,78 @@ describe('an event that the app wrote to the phone', () => {
     await addChoir('Home', 'Weekly');
     await press('Choir');
     await press('Delete Choir');
-    await press('Delete');
+    await press('The whole series');
     expect([agenda.all(), disk.contents().events, eventNames()]).toEqual([[], [], []]);
+  });
+
+  test('ends on its last day there too, and stays editable', async () => {
+    await addChoir('Home', 'Daily');
+    await press('Choir, Thursday');
+    await pick('Until', '2027-01-08');
+    await saveFor('This and later ones');
+    expect(agenda.all()).toMatchObject([{ recurrenceRule: { endDate: '2027-01-08T22:59:00.000Z' } }]);
+
+    await press('Choir, Friday');
+    await pick('Start time', '08:00');
+    await press('Save');
+    expect(screen.getByText(/whole series includes its past/)).toBeVisible();
+    await press('The whole series');
+    expect(eventNames().map((name) => name.split(', ')[2])).toEqual(Array(3).fill('08:00–09:00'));
+  });
+
+  test('keeps its past when later occurrences are changed or deleted', async () => {
+    await addChoir('Home', 'Daily');
+    await changeOnPhone({ notes: 'Bring the score' });
+    await press('Choir, Friday');
+    type('Title', 'Band');
+    await saveFor('This and later ones');
+    await press('Band, Sunday');
+    await press('Delete Band');
+    await press('This and later ones');
+    expect(eventNames().map((name) => name.split(', ')[0])).toEqual(['Choir', 'Choir', 'Band', 'Band']);
+    expect(agenda.all().map(({ notes }) => notes)).toEqual(['Bring the score', 'Bring the score']);
+    expect(await eventsInWeekOf('2027-06-09')).toEqual([]);
+  });
+
+  test.each(['create', 'update', 'disk'])(
+    'is whole on both sides when a split fails at the %s',
+    async (step) => {
+      await addChoir('Home', 'Daily');
+      const before = structuredClone([agenda.all(), disk.contents().events]);
+      await press('Choir, Friday');
+      type('Title', 'Band');
+      agenda.failing = [step];
+      disk.failWhen((sql) => step === 'disk' && sql.startsWith('INSERT INTO events'));
+      await saveFor('This and later ones');
+      expect([agenda.all(), disk.contents().events]).toMatchObject(before);
+      expect(screen.getByText(/Nothing was changed/)).toBeVisible();
+      expect(logged.take()).not.toBe('');
+    },
+  );
+
+  test('is kept when the phone refuses to delete it, and says so when access is withdrawn', async () => {
+    await addChoir('Home');
+    await press('Choir');
+    agenda.failing = ['delete'];
+    await press('Delete Choir');
+    await press('Delete');
+    expect(disk.contents().events).toHaveLength(1);
+
+    agenda.permission.state = 'denied';
+    type('Title', 'Band');
+    await press('Save');
+    expect(screen.getByText(/Allow this app calendar access/)).toBeVisible();
+    expect(logged.take()).toMatch(/phoneWrite[^]*phoneDenied/);
+  });
+
+  test('keeps a place-based alarm through an edit', async () => {
+    const place = { title: 'Church', proximity: 'enter', coord: { latitude: 48.85, longitude: 2.35 } };
+    await addChoir('Home');
+    await changeOnPhone({ alarms: [{ relativeOffset: 0, structuredLocation: place }] });
+    await press('Choir');
+    type('Title', 'Band');
+    await press('Save');
+    expect(agenda.all()).toMatchObject([{ title: 'Band', alarms: [{ structuredLocation: place }] }]);
   });
 
   test('stays on the phone when all the app’s data is deleted', async () => {
@@ -278,5 +350,32 @@ describe('an event that the app wrote to the phone', () => {
     });
     outcome();
     expect(agenda.all()).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+});
+
+describe('a phone that stalls', () => {
+  afterEach(async () => {
+    agenda.stalling = [];
+    agenda.answer();
+    await settle();
+  });
+
+  test('on a reading does not hold up an app-only event', async () => {
+    agenda.stalling = ['events'];
+    await launchSynced();
+    await addChoir();
+    expect(eventNames()).toEqual(['Choir, Wednesday, 11:00–12:00']);
+  });
+
+  test('on a write does not hold up the database', async () => {
+    await launchSynced();
+    await addChoir('Home');
+    await press('Choir');
+    type('Title', 'Band');
+    agenda.stalling = ['update'];
+    await press('Save');
+    storeTask('Meanwhile');
+    await settle();
+    expect(disk.contents().tasks).toHaveLength(1);
   });
 });

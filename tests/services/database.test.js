@@ -1,7 +1,8 @@
 import { readAgenda } from '../../src/services/agenda';
+import { deleteEvent } from '../../src/services/calendar/events';
+import { readCalendarWeek } from '../../src/services/calendar/weeks';
 import { readDashboard } from '../../src/services/dashboard';
 import { deleteDream, readDreams, toggleAchieved } from '../../src/services/dreams';
-import { deleteEvent, readCalendarWeek } from '../../src/services/events';
 import {
   addExtra,
   addExtras,
@@ -73,6 +74,8 @@ const TOPICS = [
   'weights',
 ];
 
+const WEEKLY = { recurrence: 'weekly' };
+
 let occurrenceId;
 
 const WRITES = {
@@ -99,9 +102,9 @@ const WRITES = {
   'edit a dream': () => storeDream('Edited', { links: [{ label: '', url: 'https://example.org' }] }, 'dream'),
   'achieve a dream': () => toggleAchieved('dream'),
   'delete a dream': () => deleteDream('dream'),
-  'edit an event': () =>
-    storeEvent('Edited', {}, disk.rows("SELECT * FROM events WHERE id = 'event-weekly'")[0]),
-  'delete an event': () => deleteEvent('event-weekly'),
+  'edit one event of a series': () => storeEvent('Edited', WEEKLY, 'event-weekly@2027-01-05', 'one'),
+  'edit later events': () => storeEvent('Edited', WEEKLY, 'event-weekly@2027-01-05'),
+  'delete an event': () => deleteEvent({ id: 'event-weekly', startDay: '2027-01-05' }, 'later'),
   'edit a recipe': () => storeRecipe('Edited', { ingredients: [['rice', 1, 'kg']] }, 'recipe'),
   'delete a recipe': () => deleteRecipe('recipe'),
   'plan a meal': () => storeMeal(TODAY, 'dinner', 'recipe', 8),
@@ -182,7 +185,7 @@ test.each([
 });
 
 // A partial index holds only the rows that are wanted, so scanning one is not a slowdown.
-const HARMLESS_SCAN = /^SCAN (CONSTANT ROW|json_each|run$|\(subquery|events USING INDEX eventSeries)/;
+const HARMLESS_SCAN = /^SCAN (CONSTANT ROW|json_each|run$|\(subquery)/;
 const WEEK = [MONDAY, { today: TODAY, zone: 'Europe/Paris' }];
 
 test.each([

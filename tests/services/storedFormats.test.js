@@ -1,6 +1,6 @@
+import { readEvent } from '../../src/services/calendar/events';
 import { readDashboard } from '../../src/services/dashboard';
 import { readDream } from '../../src/services/dreams';
-import { readEvent } from '../../src/services/events';
 import { readExtras } from '../../src/services/extras';
 import { readMenu } from '../../src/services/meals';
 import { readProfile } from '../../src/services/profile';

@@ -1,6 +1,6 @@
 // Stores records through the app's own services, for tests whose subject lies further on.
+import { readEvent, saveEvent } from '../../src/services/calendar/events';
 import { saveDream } from '../../src/services/dreams';
-import { saveEvent } from '../../src/services/events';
 import { planMeal } from '../../src/services/meals';
 import { saveProfile } from '../../src/services/profile';
 import { saveQuest } from '../../src/services/quests';
@@ -41,7 +41,7 @@ export const storeQuest = (title, difficulty, id) => saveQuest({ title, difficul
 export const storeDream = (title, fields, id) =>
   saveDream({ title, horizon: 'short', note: '', links: [], ...fields }, id);
 
-export const storeEvent = (title, fields, opened) =>
+export const storeEvent = async (title, fields, key, scope = 'later') =>
   saveEvent(
     {
       title,
@@ -51,11 +51,13 @@ export const storeEvent = (title, fields, opened) =>
       endDate: fields?.startDate ?? TODAY,
       endTime: '15:00',
       recurrence: 'none',
+      until: '',
       reminderMin: null,
       deviceCalendarId: null,
       ...fields,
     },
-    opened,
+    key && (await readEvent(key)),
+    async () => scope,
   );
 
 /** Each ingredient is [name, quantity, unit]. */

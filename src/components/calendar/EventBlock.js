@@ -1,22 +1,43 @@
-import { View } from 'react-native';
+import { createContext, use } from 'react';
+import { Animated, View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
-import { openForm } from '../../services/navigation';
-import { openSheet } from '../../store/overlays';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import PhoneEventDetails from './PhoneEventDetails';
+import { openEvent, titleOf } from './openEvent';
 
-/** An occurrence on one day of the grid. `when` words that day's part of it. */
-export default function EventBlock({ occurrence, day, when, lines, className = '', style }) {
+const MAX_WORDS = 8;
+
+/** What the grid's parts share: { isOneDay, showDay(day), onSaved(draft) }. */
+export const GridContext = createContext(null);
+
+const Line = (props) => <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.2} {...props} />;
+
+/** Each word is a text of its own, so one that is too long is cut short and never broken. */
+function Caption({ title, when, isOnPhone, isWide }) {
+  return (
+    <View className={`flex-row flex-wrap items-center gap-x-0.75 ${isWide ? 'px-1.5' : 'pl-0.5'}`}>
+      {isOnPhone && <Icon name="phone-portrait" size={11} tone="good" />}
+      {title
+        .match(/\S+\s*/g)
+        .slice(0, isWide ? undefined : MAX_WORDS)
+        .map((word, index) => (
+          <Line key={index} variant={isWide ? 'metaStrong' : 'meta'}>
+            {word}
+          </Line>
+        ))}
+      {isWide && <Line>{when}</Line>}
+    </View>
+  );
+}
+
+/** An occurrence on one day. `when` words that day's part of it, and `captionShift` moves its words down. */
+export default function EventBlock({ occurrence, day, when, sharesWidth, captionShift, className, style }) {
   const { t, format } = useLocale();
-  const { eventId, isOnPhone } = occurrence;
-  const title = occurrence.title || t('calendar.untitled');
-
-  function open() {
-    if (eventId) openForm('event', { id: eventId });
-    else openSheet(title, <PhoneEventDetails occurrence={occurrence} />);
-  }
+  const { isOneDay, showDay, onSaved } = use(GridContext);
+  const { isOnPhone } = occurrence;
+  const title = titleOf(occurrence, t);
+  const caption = <Caption title={title} when={when} isOnPhone={isOnPhone} isWide={isOneDay} />;
 
   const colors = isOnPhone ? 'border-good bg-good-tint' : 'border-accent bg-accent-tint';
   return (
@@ -24,18 +45,15 @@ export default function EventBlock({ occurrence, day, when, lines, className = '
       label={[title, format.weekday(day), when, isOnPhone && t('calendar.onPhone')]
         .filter(Boolean)
         .join(', ')}
-      onPress={open}
-      className={`overflow-hidden rounded-md border px-0.5 py-px ${colors} ${className}`}
+      onPress={() => (sharesWidth && !isOneDay ? showDay(day) : openEvent(occurrence, onSaved))}
+      className={`overflow-hidden rounded-sm border-l-2 ${colors} ${className}`}
       style={style}
     >
-      {isOnPhone && (
-        <View className="h-4 w-4 items-center justify-center rounded-full bg-good">
-          <Icon name="phone-portrait" size={10} tone="surface" />
-        </View>
+      {captionShift ? (
+        <Animated.View style={{ transform: [{ translateY: captionShift }] }}>{caption}</Animated.View>
+      ) : (
+        caption
       )}
-      <Text variant="meta" numberOfLines={lines} maxFontSizeMultiplier={1.2}>
-        {title}
-      </Text>
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
-import { clockLength, endAfter } from '../../utils/rules/eventTimes';
-import { RECURRENCES } from '../../utils/rules/recurrence';
+import { endFollowing, withAllDay } from '../../utils/rules/eventDraft';
+import { hasOwnRule, RECURRENCES } from '../../utils/rules/recurrence';
 import ChoiceField from '../common/form/ChoiceField';
 import DateTimeField from '../common/form/DateTimeField';
 import SwitchRow from '../common/form/SwitchRow';
@@ -10,44 +10,53 @@ import SwitchRow from '../common/form/SwitchRow';
 export default function EventTimesFields({ form }) {
   const { t } = useLocale();
   const { draft } = form;
-  // Remembered apart from the draft, which holds no length while a date is half typed.
-  const [length, setLength] = useState(() => clockLength(draft));
+  const [asOpened] = useState(draft);
+  const [chosenEnds, setChosenEnds] = useState([]);
 
-  const changeStart = (start) => form.change({ ...start, ...endAfter({ ...draft, ...start }, length) });
-
-  function changeEnd(end) {
-    const typedLength = clockLength({ ...draft, ...end });
-    if (typedLength >= 0) setLength(typedLength);
-    form.change({ endDate: draft.endDate, endTime: draft.endTime, ...end });
+  function change(name, value) {
+    const chosen = name.startsWith('end') ? [...chosenEnds, name] : chosenEnds;
+    setChosenEnds(chosen);
+    form.change({ [name]: value, ...endFollowing({ ...draft, [name]: value }, asOpened, chosen) });
   }
 
-  const renderField = (name, mode, change) => (
+  const renderField = (name, mode) => (
     <DateTimeField
       mode={mode}
       label={t(`calendar.${name}`)}
       {...form.field(name)}
-      onChange={(value) => change({ [name]: value })}
+      onChange={(value) => change(name, value)}
       className={mode === 'date' ? 'flex-7' : 'flex-6'}
     />
   );
 
   return (
     <>
-      <SwitchRow label={t('calendar.allDay')} {...form.field('allDay')} />
-      <View className="flex-row gap-2">
-        {renderField('startDate', 'date', changeStart)}
-        {!draft.allDay && renderField('startTime', 'time', changeStart)}
-      </View>
-      <View className="flex-row gap-2">
-        {renderField('endDate', 'date', changeEnd)}
-        {!draft.allDay && renderField('endTime', 'time', changeEnd)}
-      </View>
+      <SwitchRow
+        label={t('calendar.allDay')}
+        value={draft.allDay}
+        onChange={(allDay) => form.change(withAllDay(allDay, draft))}
+      />
+      {['start', 'end'].map((side) => (
+        <View key={side} className="flex-row gap-2">
+          {renderField(`${side}Date`, 'date')}
+          {!draft.allDay && renderField(`${side}Time`, 'time')}
+        </View>
+      ))}
       <ChoiceField
         label={t('calendar.repeat')}
         options={RECURRENCES}
         titleOf={(recurrence) => t(`calendar.recurrences.${recurrence}`)}
+        hint={hasOwnRule(draft) && draft.endDate > draft.startDate && t('calendar.endDateHint')}
         {...form.field('recurrence')}
       />
+      {hasOwnRule(draft) && (
+        <DateTimeField
+          mode="date"
+          label={t('repeat.until')}
+          clearLabel={t('repeat.noEnd')}
+          {...form.field('until')}
+        />
+      )}
     </>
   );
 }

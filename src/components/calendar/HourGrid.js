@@ -1,14 +1,17 @@
-import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { Animated, View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { readMoment } from '../../store/moment';
 import { minutesOf } from '../../utils/days';
+import { IS_BROWSER } from '../../utils/platform';
 import Text from '../common/Text';
 import EventBlock from './EventBlock';
 
 // One point for each minute.
 const HOUR_HEIGHT = 60;
 const LINE_HEIGHT = 14;
+const CAPTION_HEIGHT = 4 * LINE_HEIGHT;
 const HOURS = Array.from({ length: 25 }, (_, hour) => hour);
 
 function HourLines() {
@@ -33,7 +36,19 @@ function HourLines() {
   ));
 }
 
-function DayColumn({ day, timed, isToday }) {
+/** Keeps the words of a long event in view for as long as the event is. */
+function stickyShift(scrollY, { top, bottom }) {
+  if (bottom - top < 2 * HOUR_HEIGHT) return null;
+  const travel = bottom - top - CAPTION_HEIGHT;
+  const start = top + LINE_HEIGHT;
+  return scrollY.interpolate({
+    inputRange: [start, start + travel],
+    outputRange: [0, travel],
+    extrapolate: 'clamp',
+  });
+}
+
+function DayColumn({ day, timed, isToday, scrollY }) {
   const { format } = useLocale();
   return (
     <View className="flex-1 border-l border-line">
@@ -43,8 +58,9 @@ function DayColumn({ day, timed, isToday }) {
           key={occurrence.key}
           occurrence={occurrence}
           day={day}
-          when={`${format.time(startTime)}–${format.time(endTime)}`}
-          lines={Math.floor((bottom - top - 4) / LINE_HEIGHT)}
+          when={format.timeRange(startTime, endTime)}
+          sharesWidth={lanes > 1}
+          captionShift={stickyShift(scrollY, { top, bottom })}
           className="absolute"
           style={{
             top,
@@ -58,35 +74,55 @@ function DayColumn({ day, timed, isToday }) {
   );
 }
 
-export default function HourGrid({ days, today }) {
+const leadingUpTo = (time) => ({ y: Math.max(0, minutesOf(time) - 1.5 * HOUR_HEIGHT), animated: false });
+
+/** It opens at the present hour, and goes to the start of each event that is saved. */
+export default function HourGrid({ days, today, lastSaved }) {
   const { t } = useLocale();
   const scroller = useRef(null);
-  const hasScrolled = useRef(false);
+  const hasOpened = useRef(false);
+  const revealed = useRef(null);
+  const [scrollY] = useState(() => new Animated.Value(0));
 
-  function scrollToNow() {
-    if (hasScrolled.current) return;
-    hasScrolled.current = true;
-    scroller.current.scrollTo({
-      y: Math.max(0, minutesOf(readMoment().time) - 2 * HOUR_HEIGHT),
-      animated: false,
-    });
+  function openAtNow() {
+    if (!hasOpened.current) scroller.current.scrollTo(leadingUpTo(readMoment().time));
+    hasOpened.current = true;
   }
 
+  useFocusEffect(
+    useCallback(() => {
+      if (lastSaved !== revealed.current) scroller.current.scrollTo(leadingUpTo(lastSaved.startTime));
+      revealed.current = lastSaved;
+    }, [lastSaved]),
+  );
+
   return (
-    <ScrollView
+    <Animated.ScrollView
       ref={scroller}
-      onContentSizeChange={scrollToNow}
+      onContentSizeChange={openAtNow}
+      onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
+        useNativeDriver: !IS_BROWSER,
+      })}
+      scrollEventThrottle={1}
       role="group"
       aria-label={t('calendar.hours')}
       tabIndex={0}
-      contentContainerClassName="pb-24 pr-1 pt-3"
     >
-      <View className="flex-row pl-11" style={{ height: 24 * HOUR_HEIGHT }}>
+      <View
+        className="mb-24 mr-1 flex-row pl-11"
+        style={{ marginTop: LINE_HEIGHT, height: 24 * HOUR_HEIGHT }}
+      >
         <HourLines />
-        {days.map(({ day, timed }) => (
-          <DayColumn key={day} day={day} timed={timed} isToday={day === today} />
+        {days.map(({ day, timed }, index) => (
+          <DayColumn
+            key={index}
+            day={day}
+            timed={timed}
+            isToday={days.length > 1 && day === today}
+            scrollY={scrollY}
+          />
         ))}
       </View>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }

@@ -4,11 +4,11 @@ import Button from './Button';
 import confirmDelete from './confirmDelete';
 
 /** Deletes what the screen shows, after asking, and leaves the screen. */
-export default function DeleteButton({ name, message, form, onDelete }) {
+export default function DeleteButton({ form, onDelete, ...question }) {
   const { t } = useLocale();
 
-  async function deleteAndLeave() {
-    await onDelete();
+  async function deleteAndLeave(scope) {
+    await onDelete(scope);
     form?.finish();
     router.back();
   }
@@ -18,8 +18,8 @@ export default function DeleteButton({ name, message, form, onDelete }) {
       kind="remove"
       icon="trash-outline"
       title={t('common.delete')}
-      label={t('common.deleteNamed', { name })}
-      onPress={() => confirmDelete({ name, message, onDelete: deleteAndLeave })}
+      label={t('common.deleteNamed', { name: question.name })}
+      onPress={() => confirmDelete({ ...question, onDelete: deleteAndLeave })}
     />
   );
 }

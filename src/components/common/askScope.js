@@ -6,7 +6,7 @@ export default function askScope(action, name, scopes) {
   const { t } = currentLocale();
   return ask({
     title: t(`scope.${action}`, { name }),
-    message: t(scopes.includes('all') ? 'scope.pastChanges' : 'scope.pastStays'),
+    message: t(scopes.includes('all') ? 'scope.onPhone' : 'scope.pastStays'),
     choices: scopes.map((value) => ({ label: t(`scope.${value}`), value })),
     ...(action === 'delete' ? { tone: 'danger' } : { icon: 'repeat' }),
   });

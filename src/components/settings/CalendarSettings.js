@@ -1,5 +1,5 @@
 import useLocale from '../../hooks/useLocale';
-import { switchCalendarSync } from '../../services/calendarSync';
+import { switchCalendarSync } from '../../services/calendar/sync';
 import { attempt } from '../../services/failures';
 import { usePhoneCalendar } from '../../store/phoneCalendar';
 import ConnectionBanner from '../calendar/ConnectionBanner';

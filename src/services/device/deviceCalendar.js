@@ -5,7 +5,7 @@ import { DAY_MS } from '../../utils/days';
 import { IS_ANDROID } from '../../utils/platform';
 import { clockAt } from '../../utils/zones';
 import { toPermission } from './permission';
-import { fieldsToCarry, fieldsToResend, fromPhoneEvent, toPhoneSchedule } from './phoneEvents';
+import { fieldsToCarry, fieldsToResend, fromPhoneEvent, scheduleWrites } from './phoneEvents';
 
 // Android returns only events that lie wholly inside the range, so it is asked for a wider one.
 // Each occurrence costs it a query, which keeps the padding from being wider still.
@@ -41,9 +41,19 @@ function overlaps(event, from, to) {
   return event.startDay <= clockAt(to - 1, zone).day && event.endDay >= clockAt(from, zone).day;
 }
 
+async function change(id, fields) {
+  const details = fieldsToResend(await Calendar.getEventAsync(id));
+  await Calendar.updateEventAsync(id, { ...details, ...fields }, WHOLE_SERIES);
+}
+
+async function remove(id) {
+  if (await findRaw(id)) await Calendar.deleteEventAsync(id, WHOLE_SERIES);
+}
+
 export const DeviceCalendar = {
   permission,
   list,
+  remove,
   requestPermission: () => Calendar.requestCalendarPermissionsAsync(),
 
   /** Android crashes on saving an endless all-day series. */
@@ -62,27 +72,31 @@ export const DeviceCalendar = {
     return raw && fromPhoneEvent(raw);
   },
 
-  /** Resolves to the new event's id. No alarm is set, since the app rings the reminder itself. */
-  async create(calendarId, event, replacedId = null) {
-    const replaced = replacedId && (await findRaw(replacedId));
-    return Calendar.createEventAsync(calendarId, {
-      ...(replaced && fieldsToCarry(replaced)),
+  /**
+   * Resolves to the new event's id. It gets the notes, place and alarms of the event with `modelId`, and no
+   * other alarm, since the app rings the reminder itself.
+   */
+  async create(calendarId, event, modelId = null) {
+    const model = modelId && (await findRaw(modelId));
+    const [schedule, lastDay] = scheduleWrites(event);
+    const id = await Calendar.createEventAsync(calendarId, {
+      ...(model && fieldsToCarry(model)),
       title: event.title,
-      ...toPhoneSchedule(event),
+      ...schedule,
     });
+    try {
+      if (lastDay) await change(id, lastDay);
+    } catch (error) {
+      await remove(id);
+      throw error;
+    }
+    return id;
   },
 
-  /** Changes the `title` and the `schedule`, each only if it is given. It cannot change a rule or a calendar. */
+  /** Changes the `title` and the `schedule`, each only if it is given. It cannot change a rule's kind or a calendar. */
   async update(id, { title, schedule }) {
-    const details = fieldsToResend(await Calendar.getEventAsync(id));
-    await Calendar.updateEventAsync(
-      id,
-      { ...details, ...(title && { title }), ...(schedule && toPhoneSchedule(schedule)) },
-      WHOLE_SERIES,
-    );
-  },
-
-  async remove(id) {
-    if (await findRaw(id)) await Calendar.deleteEventAsync(id, WHOLE_SERIES);
+    for (const fields of schedule ? scheduleWrites(schedule) : [{}]) {
+      await change(id, { ...(title && { title }), ...fields });
+    }
   },
 };

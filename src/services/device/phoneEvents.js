@@ -1,8 +1,10 @@
 // Between expo-calendar's events and the app's. The library converts nothing, and the platforms differ.
 import { readZone } from '../../utils/clock';
-import { addDays } from '../../utils/days';
+import { addDays, LAST_DAY, MINUTE_MS } from '../../utils/days';
 import { IS_ANDROID } from '../../utils/platform';
-import { daysTouched, RECURRENCES } from '../../utils/rules/recurrence';
+import { pick } from '../../utils/records';
+import { daysTouched } from '../../utils/rules/eventTimes';
+import { RECURRENCES } from '../../utils/rules/recurrence';
 import { instantAt, isZone } from '../../utils/zones';
 
 // An all-day event runs between UTC midnights on Android, and from local midnight to 23:59:59 on iOS.
@@ -14,9 +16,8 @@ function readRecurrence(rule) {
   const picksDays = [rule.daysOfTheWeek, rule.daysOfTheMonth, rule.setPositions].some(
     (list) => list?.length > 0,
   );
-  const isEndless = !rule.endDate && !rule.occurrence;
   const isPlain =
-    RECURRENCES.includes(rule.frequency) && (rule.interval ?? 1) === 1 && isEndless && !picksDays;
+    RECURRENCES.includes(rule.frequency) && (rule.interval ?? 1) === 1 && !rule.occurrence && !picksDays;
   return isPlain ? rule.frequency : 'custom';
 }
 
@@ -42,32 +43,68 @@ export const fromPhoneEvent = (raw) => ({
   // iOS gives a translated abbreviation, which names no zone.
   timeZone: IS_ANDROID && !raw.allDay && isZone(raw.timeZone) ? raw.timeZone : null,
   recurrence: readRecurrence(raw.recurrenceRule),
+  repeatsUntil: raw.recurrenceRule?.endDate ? Date.parse(raw.recurrenceRule.endDate) : null,
   alarmMinutes: (raw.alarms ?? []).filter(ringsByOffset).map(({ relativeOffset }) => 0 - relativeOffset),
 });
 
 const toIso = (instant) => new Date(instant).toISOString();
 
+/** A phone gives every occurrence the length of the first, which a clock change must not bend. */
+const timedEnd = ({ recurrence, startsAt, endsAt, clockMinutes }) =>
+  recurrence === 'none' ? endsAt : startsAt + clockMinutes * MINUTE_MS;
+
+const toPhoneRule = ({ recurrence, until, timeZone }) => ({
+  frequency: recurrence,
+  interval: 1,
+  ...(until !== LAST_DAY && { endDate: toIso(instantAt(until, '23:59', timeZone)) }),
+});
+
 /** Dates, zone and rule always travel together: Android fails on new dates without the rule. */
-export function toPhoneSchedule({ allDay, startDay, endDay, startsAt, endsAt, timeZone, recurrence }) {
-  const zone = allDay ? allDayZone() : timeZone;
+function toPhoneSchedule(event) {
+  const { allDay, startDay, endDay } = event;
+  const zone = allDay ? allDayZone() : event.timeZone;
   return {
     allDay,
-    startDate: toIso(allDay ? instantAt(startDay, '00:00', zone) : startsAt),
-    endDate: toIso(allDay ? instantAt(addDays(endDay, 1), '00:00', zone) - ALL_DAY_END_GAP_MS : endsAt),
+    startDate: toIso(allDay ? instantAt(startDay, '00:00', zone) : event.startsAt),
+    endDate: toIso(
+      allDay ? instantAt(addDays(endDay, 1), '00:00', zone) - ALL_DAY_END_GAP_MS : timedEnd(event),
+    ),
     ...(IS_ANDROID && { timeZone: zone, endTimeZone: zone }),
     ...(!IS_ANDROID && !allDay && { timeZone: zone }),
-    ...(recurrence !== 'none' && { recurrenceRule: { frequency: recurrence, interval: 1 } }),
+    ...(event.recurrence !== 'none' && { recurrenceRule: toPhoneRule(event) }),
   };
 }
 
-const pickPresent = (raw, keys) =>
-  Object.fromEntries(keys.map((key) => [key, raw[key]]).filter(([, value]) => (value ?? null) !== null));
+/**
+ * An event's schedule as one write, or two. Android needs a series to have a length in place of an end, and
+ * the library gives that only to an endless one, so there the rule gets its last day afterwards.
+ */
+export function scheduleWrites(event) {
+  const schedule = toPhoneSchedule(event);
+  if (!IS_ANDROID || !schedule.recurrenceRule?.endDate) return [schedule];
+  const { endDate, ...withLastDay } = schedule;
+  return [toPhoneSchedule({ ...event, until: LAST_DAY }), withLastDay];
+}
 
-const DETAILS = ['notes', 'location', 'alarms', 'availability'];
+// iOS reports the position of a place-based alarm as `coord`, and takes it as `coords`.
+function toPhoneAlarm(alarm) {
+  if (!alarm.structuredLocation?.coord?.latitude) return alarm;
+  const { coord, title, ...place } = alarm.structuredLocation;
+  return { ...alarm, structuredLocation: { ...place, title: title ?? '', coords: coord } };
+}
+
+function detailsOf(raw, otherKeys) {
+  const details = { ...raw, alarms: raw.alarms?.map(toPhoneAlarm) };
+  const keys = ['notes', 'location', 'alarms', 'availability', ...otherKeys];
+  return pick(
+    details,
+    keys.filter((key) => (details[key] ?? null) !== null),
+  );
+}
 
 /** What an update wipes unless it is sent again. */
 export const fieldsToResend = (raw) =>
-  pickPresent(raw, [...DETAILS, 'title', 'allDay', ...(IS_ANDROID ? ['timeZone', 'endTimeZone'] : [])]);
+  detailsOf(raw, ['title', 'allDay', ...(IS_ANDROID ? ['timeZone', 'endTimeZone'] : [])]);
 
-/** What was added on the phone, to be given to the event that replaces this one. */
-export const fieldsToCarry = (raw) => pickPresent(raw, [...DETAILS, 'url']);
+/** What was added on the phone, to be given to an event that replaces or continues this one. */
+export const fieldsToCarry = (raw) => detailsOf(raw, ['url']);

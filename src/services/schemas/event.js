@@ -1,13 +1,17 @@
 import * as z from 'zod';
+import { LAST_DAY } from '../../utils/days';
 import { fromClockTimes, timesProblem } from '../../utils/rules/eventTimes';
-import { RECURRENCES } from '../../utils/rules/recurrence';
-import { day, line, refuse, reminderOffset, time } from './fields';
+import { hasOwnRule, RECURRENCES } from '../../utils/rules/recurrence';
+import { day, line, optional, refuse, reminderOffset, time } from './fields';
+
+const causes = ['allDay', 'startDate', 'startTime', 'endDate', 'endTime', 'recurrence'];
 
 const common = {
   title: line(),
   startDate: day(),
   endDate: day(),
   recurrence: z.enum([...RECURRENCES, 'custom']),
+  until: optional(day()),
   reminderMin: reminderOffset(),
   deviceCalendarId: z.string().nullable(),
 };
@@ -18,10 +22,18 @@ export const eventSchema = (zone) =>
       z.object({ ...common, allDay: z.literal(true) }),
       z.object({ ...common, allDay: z.literal(false), startTime: time(), endTime: time() }),
     ])
-    .transform(({ title, recurrence, reminderMin, deviceCalendarId, ...clockTimes }, context) => {
-      const times = fromClockTimes(clockTimes, zone);
-      const problem = timesProblem(times, recurrence);
-      if (!problem) return { title, recurrence, reminderMin, deviceCalendarId, times };
-      const isTimeAtFault = !times.allDay && clockTimes.startDate === clockTimes.endDate;
-      return refuse(context, problem, { path: [isTimeAtFault ? 'endTime' : 'endDate'] });
+    .transform(({ allDay, startDate, startTime, endDate, endTime, ...fields }, context) => {
+      const times = fromClockTimes({ allDay, startDate, startTime, endDate, endTime }, zone);
+      const problem = timesProblem(times, fields.recurrence);
+      if (problem && startDate !== endDate) return refuse(context, problem, { path: ['endDate'], causes });
+      if (problem) {
+        return refuse(context, endTime < startTime ? 'endsOvernight' : problem, {
+          path: ['endTime'],
+          causes,
+        });
+      }
+
+      const until = (hasOwnRule(fields) && fields.until) || LAST_DAY;
+      if (until < startDate) return refuse(context, 'untilBeforeStart', { path: ['until'], causes });
+      return { ...fields, until, times };
     });

@@ -14,10 +14,12 @@ export const BOOLEAN_COLUMNS = [
   'checked',
   'done',
   'eaten',
+  'followsPhone',
   'hasPhoneAlarm',
   'important',
   'keepsReminding',
   'notifEvents',
   'notifSport',
   'notifTasks',
+  'seenOnPhone',
 ];

@@ -1,6 +1,12 @@
-import { addDays, minutesOf, mondayOf, sundayOf } from '../days';
-import { ALL_DAY_START } from './eventTimes';
-import { daysTouched, repeatDays } from './recurrence';
+// The app keeps a copy of each event that it wrote to the phone. Besides the phone's ids, a copy has:
+//   followsPhone   it is linked, or is waiting for its event to turn up on this phone
+//   seenOnPhone    the link has held on this phone, so an id that goes missing means a deletion
+import { addDays, LAST_DAY, MINUTE_MS, minutesOf, mondayOf, sundayOf } from '../days';
+import { agreeOn } from '../records';
+import { clockAt } from '../zones';
+import { allDayTimes, daysTouched } from './eventTimes';
+import { eventDays } from './recurrence';
+import { UNTIMED_START } from './reminders';
 
 /** The whole weeks that are read from the phone: from one before this week to eight after it. */
 export const syncWindow = (today) => ({
@@ -8,37 +14,74 @@ export const syncWindow = (today) => ({
   lastDay: addDays(sundayOf(today), 8 * 7),
 });
 
-function timesOf(found, others, timeZone) {
-  const { allDay, startDay, endDay, startsAt } = found;
-  if (allDay) return { allDay, startDay, endDay, startsAt: null, endsAt: null };
-  // Android gives no end for an endless series, so the length comes from the first source that has one.
-  const measured = [found, ...others].find(({ endsAt }) => endsAt !== null);
-  const span = { startsAt, endsAt: startsAt + (measured ? measured.endsAt - measured.startsAt : 0) };
-  return { allDay, ...span, ...daysTouched(span, timeZone) };
+/** An event as it is stored after the person's own change: linked to a phone's event, or with null to none. */
+export const linkedTo = (deviceEventId, event) => ({
+  ...event,
+  deviceEventId,
+  followsPhone: deviceEventId !== null,
+  seenOnPhone: deviceEventId !== null,
+  hasPhoneAlarm: deviceEventId !== null && Boolean(event.hasPhoneAlarm),
+});
+
+/** A copy whose event is not on this phone. It works as an app-only event until that turns up. */
+export const adrift = (copy) => ({
+  ...linkedTo(null, copy),
+  followsPhone: true,
+  deviceCalendarId: null,
+  recurrence: copy.recurrence === 'custom' ? 'none' : copy.recurrence,
+});
+
+const startsWith = (copy, found) => agreeOn(['allDay', copy.allDay ? 'startDay' : 'startsAt'], copy, found);
+
+export const looksTheSame = (copy, found) => copy.title === found.title && startsWith(copy, found);
+
+/** Whether the event that has a copy's id is its own. A row number, unlike a UUID, is another's on another phone. */
+export function isOwnEvent(copy, found) {
+  if (/\D/.test(found.id) || looksTheSame(copy, found)) return true;
+  const hasSameTimes = startsWith(copy, found) && [null, copy.endsAt].includes(found.endsAt);
+  const isSameCalendar = copy.deviceCalendarId === found.calendarId;
+  return isSameCalendar && (copy.title === found.title || (copy.seenOnPhone && hasSameTimes));
 }
 
-/** Android does not report a rule's weekdays; an occurrence that the plain rule lacks gives them away. */
-function ruleOf({ id, recurrence }, startDay, listedDays) {
-  const isExpected = (day) => repeatDays({ startDay, recurrence, deviceEventId: id }, day, day).length > 0;
-  return recurrence === 'none' || listedDays.every(isExpected) ? recurrence : 'custom';
+function timesOf(found, others, timeZone) {
+  const { allDay, startDay, endDay, startsAt } = found;
+  if (allDay) return allDayTimes(startDay, endDay, timeZone);
+  // Android gives no end for a series, so the length comes from the first source that has one.
+  const measured = [found, ...others].find(({ endsAt }) => endsAt !== null);
+  const length = measured ? measured.endsAt - measured.startsAt : 0;
+  const span = { startsAt, endsAt: startsAt + length };
+  const clock = { startTime: clockAt(startsAt, timeZone).time, clockMinutes: Math.round(length / MINUTE_MS) };
+  return { allDay, timeZone, ...span, ...clock, ...daysTouched(span, timeZone) };
+}
+
+/** The last day on which an occurrence starts by the instant at which the phone ends the series. */
+function untilOf({ repeatsUntil }, { startTime, timeZone }) {
+  if (repeatsUntil === null) return LAST_DAY;
+  const { day, time } = clockAt(repeatsUntil, timeZone);
+  return startTime !== null && time < startTime ? addDays(day, -1) : day;
 }
 
 /** The phone counts an all-day event's alarms from midnight, and the app from the morning. */
 function hasSameAlarm({ allDay, alarmMinutes }, reminderMin) {
-  return reminderMin !== null && alarmMinutes.includes(reminderMin - (allDay ? minutesOf(ALL_DAY_START) : 0));
+  return reminderMin !== null && alarmMinutes.includes(reminderMin - (allDay ? minutesOf(UNTIMED_START) : 0));
 }
 
-/** The fields of one of the app's events, as the phone now has it: `found` by id, `listed` in the window. */
-export function followPhone(event, found, listed) {
-  const timeZone = found.timeZone ?? event.timeZone;
-  const times = timesOf(found, [...listed, event], timeZone);
-  const listedDays = listed.map((occurrence) => timesOf(occurrence, [], timeZone).startDay);
-  return {
+/** A copy as the phone now has its event: `found` by id, and `listed` in the window. */
+export function followPhone(copy, found, listed) {
+  const times = timesOf(found, [...listed, copy], found.timeZone ?? copy.timeZone);
+  const event = {
+    ...linkedTo(found.id, copy),
     ...times,
-    timeZone,
     title: found.title,
-    recurrence: ruleOf(found, times.startDay, listedDays),
+    recurrence: found.recurrence,
+    anchorDay: times.startDay,
+    until: untilOf(found, times),
     deviceCalendarId: found.calendarId,
-    hasPhoneAlarm: hasSameAlarm(found, event.reminderMin),
+    hasPhoneAlarm: hasSameAlarm(found, copy.reminderMin),
   };
+  // Android does not report a rule's weekdays; an occurrence that the plain rule lacks gives them away.
+  const isPlain = listed
+    .map((occurrence) => timesOf(occurrence, [], times.timeZone).startDay)
+    .every((day) => eventDays(event, day, day).length > 0);
+  return isPlain || found.recurrence === 'none' ? event : { ...event, recurrence: 'custom' };
 }

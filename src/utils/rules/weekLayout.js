@@ -2,15 +2,15 @@ import { minutesOf } from '../days';
 import { clockAt } from '../zones';
 import { touches } from './recurrence';
 
-/** Short events are drawn this long, to stay readable and easy to tap. */
-const SHORTEST_DRAWN_MINUTES = 45;
+/** Shorter events are drawn this long, which holds one line of text. */
+const SHORTEST_DRAWN_MINUTES = 15;
 
 function partOn(day, occurrence, zone) {
   const start = clockAt(occurrence.startsAt, zone);
   const end = clockAt(occurrence.endsAt, zone);
   const startTime = start.day === day ? start.time : '00:00';
   const endTime = end.day === day ? end.time : '24:00';
-  const top = Math.min(minutesOf(startTime), minutesOf('24:00') - SHORTEST_DRAWN_MINUTES);
+  const top = minutesOf(startTime);
   return {
     occurrence,
     startTime,

@@ -3,7 +3,6 @@ export default {
     sync: 'Sync with the phone’s calendar',
     syncHint: 'Shows your phone’s events in your week, and lets you save events to its calendars.',
     reasons: {
-      off: 'Sync is switched off.',
       denied: 'Calendar access is not allowed for this app.',
       failed: 'It couldn’t be read just now.',
       unavailable: 'A browser has no access to a phone’s calendar.',
@@ -26,28 +25,32 @@ export default {
     endTime: 'End time',
     repeat: 'Repeat',
     recurrences: { none: 'None', daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly' },
-    wholeSeries: 'Changes apply to the whole series.',
-    customRule:
-      'Changes apply to the whole series. Its repeat rule was set on your phone, so change its times there.',
     ringsEachTime: 'Rings for each occurrence.',
-    ringsAllDay: 'Rings for each occurrence, counting back from 9 in the morning.',
     target: 'Calendar',
     appOnly: 'App only',
     phoneCalendar: 'Phone calendar',
-    deletesSeries: 'The whole series will be deleted.',
-    deletesOnPhone: 'It will also leave your phone’s calendar.',
+    deletesOnPhone: 'It will also leave your phone’s calendar. This cannot be undone.',
+    customRule: 'This series’ repeat rule was set on your phone, so change its times there.',
+    endDateHint: 'The end date is when each occurrence ends. To end the series, set “Until”.',
+    showDay: 'Show %{day}',
+    showWeek: 'Show the week',
+    more: '+%{number} more on %{day}',
   },
   problems: {
     endNotAfterStart: 'The end must be after the start.',
     endBeforeStart: 'The end can’t be before the start.',
-    longerThanRepeat: 'A repeating event must end before it starts again.',
     phoneCannotHold: 'This phone’s calendar can’t take a repeating all-day event. Choose “App only”.',
+    endsOvernight: 'The end must be after the start. To end on the next day, change the end date.',
+    longerThanRepeat: 'A repeating event must end before it starts again. To end the series, set “Until”.',
+    untilBeforeStart: 'The series can’t end before the start date.',
   },
   failures: {
     phoneWrite: 'Your phone’s calendar refused the change. Nothing was changed.',
     phoneOff:
       'This event belongs in your phone’s calendar, which is not connected. Turn sync on in Settings.',
-    phoneLeftover: 'Saved, but the old event is still in your phone’s calendar. Delete it there.',
     phoneRule: 'This series has a rule that was set on your phone. Change its times there.',
+    phoneDenied:
+      'This event belongs in your phone’s calendar. Allow this app calendar access in the phone’s settings.',
+    phoneHalfway: 'The change went only part of the way. Check this event in your phone’s calendar.',
   },
 };

@@ -125,9 +125,10 @@ export default {
     save: 'Change “%{name}”?',
     delete: 'Delete “%{name}”?',
     pastStays: 'It repeats. Earlier ones stay as they are.',
-    pastChanges: 'This series is in your phone’s calendar, where a change applies to past days too.',
     one: 'Only this one',
     later: 'This and later ones',
     all: 'The whole series',
+    onPhone:
+      'This series is in your phone’s calendar, and changes there too. The whole series includes its past. For a single day, use your phone’s calendar app.',
   },
 };

@@ -4,7 +4,6 @@ export default {
     syncHint:
       'Affiche les événements du téléphone dans votre semaine et permet d’en ajouter à ses calendriers.',
     reasons: {
-      off: 'La synchronisation est désactivée.',
       denied: 'L’app n’est pas autorisée à y accéder.',
       failed: 'Sa lecture vient d’échouer.',
       unavailable: 'Un navigateur n’a pas accès au calendrier du téléphone.',
@@ -27,30 +26,35 @@ export default {
     endTime: 'Heure de fin',
     repeat: 'Répétition',
     recurrences: { none: 'Aucune', daily: 'Chaque jour', weekly: 'Chaque semaine', monthly: 'Chaque mois' },
-    wholeSeries: 'Les modifications s’appliquent à toute la série.',
-    customRule:
-      'Les modifications s’appliquent à toute la série. Sa répétition vient du téléphone\u00a0: modifiez-y ses horaires.',
     ringsEachTime: 'Sonnera à chaque occurrence.',
-    ringsAllDay: 'Sonnera à chaque occurrence, en comptant à partir de 9\u00a0h.',
     target: 'Calendrier',
     appOnly: 'App uniquement',
     phoneCalendar: 'Calendrier du téléphone',
-    deletesSeries: 'Toute la série sera supprimée.',
-    deletesOnPhone: 'L’événement quittera aussi le calendrier du téléphone.',
+    deletesOnPhone: 'Il sera aussi retiré du calendrier du téléphone. Cette action est définitive.',
+    customRule: 'La répétition de cette série a été réglée sur le téléphone : modifiez-y ses horaires.',
+    endDateHint: 'La date de fin est celle de chaque occurrence. Pour arrêter la série, réglez « Jusqu’au ».',
+    showDay: 'Afficher %{day}',
+    showWeek: 'Afficher la semaine',
+    more: '+%{number} autres %{day}',
   },
   problems: {
     endNotAfterStart: 'La fin doit être après le début.',
     endBeforeStart: 'La fin ne peut pas précéder le début.',
-    longerThanRepeat: 'Un événement répété doit finir avant de recommencer.',
     phoneCannotHold:
       'Le calendrier de ce téléphone n’accepte pas de journée entière répétée. Choisissez «\u00a0App uniquement\u00a0».',
+    endsOvernight: 'La fin doit être après le début. Pour finir le lendemain, changez la date de fin.',
+    longerThanRepeat:
+      'Un événement répété doit finir avant de recommencer. Pour arrêter la série, réglez « Jusqu’au ».',
+    untilBeforeStart: 'La série ne peut pas finir avant la date de début.',
   },
   failures: {
     phoneWrite: 'Le calendrier du téléphone a refusé la modification. Rien n’a changé.',
     phoneOff:
       'Cet événement dépend du calendrier du téléphone, qui n’est pas connecté. Activez la synchronisation dans les réglages.',
-    phoneLeftover:
-      'Enregistré, mais l’ancien événement est resté dans le calendrier du téléphone. Supprimez-le là-bas.',
     phoneRule: 'La répétition de cette série vient du téléphone. Modifiez-y ses horaires.',
+    phoneDenied:
+      'Cet événement appartient au calendrier du téléphone. Autorisez l’accès au calendrier dans les réglages du téléphone.',
+    phoneHalfway:
+      'La modification n’a abouti qu’en partie. Vérifiez cet événement dans le calendrier du téléphone.',
   },
 };

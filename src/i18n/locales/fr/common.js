@@ -136,10 +136,10 @@ export default {
     save: 'Modifier «\u00a0%{name}\u00a0»\u00a0?',
     delete: 'Supprimer «\u00a0%{name}\u00a0»\u00a0?',
     pastStays: 'C’est une série. Les fois précédentes ne changent pas.',
-    pastChanges:
-      'Cette série est dans le calendrier du téléphone, où un changement vaut aussi pour les jours passés.',
     one: 'Seulement cette fois',
     later: 'Cette fois et les suivantes',
     all: 'Toute la série',
+    onPhone:
+      'Cette série est dans le calendrier du téléphone, et y changera aussi. Toute la série comprend son passé. Pour un seul jour, passez par l’app Calendrier du téléphone.',
   },
 };

@@ -1,13 +1,13 @@
-import { announce, onChange } from '../store/changes';
-import { read, write } from '../store/database';
-import { readMoment } from '../store/moment';
-import { noReading, usePhoneCalendar } from '../store/phoneCalendar';
-import { addDays } from '../utils/days';
-import { createQueue } from '../utils/queue';
-import { followPhone, syncWindow } from '../utils/rules/phoneCopy';
-import { instantAt } from '../utils/zones';
-import { DeviceCalendar } from './device/deviceCalendar';
-import { changeProfile, readProfile } from './profile';
+import { announce, onChange } from '../../store/changes';
+import { readMoment } from '../../store/moment';
+import { noReading, usePhoneCalendar } from '../../store/phoneCalendar';
+import { addDays } from '../../utils/days';
+import { createQueue } from '../../utils/queue';
+import { syncWindow } from '../../utils/rules/phoneCopy';
+import { instantAt } from '../../utils/zones';
+import { DeviceCalendar } from '../device/deviceCalendar';
+import { changeProfile, readProfile } from '../profile';
+import { followOwnEvents } from './copies';
 
 /** Readings and writes take turns, so that an older reading never overwrites a newer edit. */
 export const inCalendarTurn = createQueue();
@@ -17,39 +17,6 @@ export async function connectionStatus() {
   if (permission === 'unavailable') return 'unavailable';
   if (!(await readProfile()).calendarSync) return 'off';
   return permission === 'granted' ? 'connected' : 'denied';
-}
-
-/** Brings the app's copies in line with the phone. A copy goes only when the phone says, by id, that it is gone. */
-async function followOwnEvents(phoneEvents, firstDay) {
-  const copies = await read((db) =>
-    db.all(
-      `SELECT * FROM events WHERE deviceEventId IS NOT NULL
-       AND (recurrence <> 'none' OR endDay >= ? OR deviceEventId IN (SELECT value FROM json_each(?)))`,
-      firstDay,
-      JSON.stringify(phoneEvents.map(({ seriesId }) => seriesId)),
-    ),
-  );
-
-  const goneIds = [];
-  const changed = [];
-  for (const copy of copies) {
-    const found = await DeviceCalendar.find(copy.deviceEventId);
-    if (!found) {
-      goneIds.push(copy.id);
-      continue;
-    }
-    const listed = phoneEvents.filter(({ id }) => id === found.id);
-    const fields = followPhone(copy, found, listed);
-    if (Object.entries(fields).some(([key, value]) => copy[key] !== value)) {
-      changed.push({ id: copy.id, fields });
-    }
-  }
-  if (goneIds.length + changed.length === 0) return;
-
-  await write([], async (db) => {
-    await db.removeAll('events', goneIds);
-    for (const { id, fields } of changed) await db.update('events', id, fields);
-  });
 }
 
 async function takeReading() {
@@ -63,7 +30,7 @@ async function takeReading() {
     instantAt(firstDay, '00:00', zone),
     instantAt(addDays(lastDay, 1), '00:00', zone),
   );
-  await followOwnEvents(events, firstDay);
+  await followOwnEvents({ calendars, events, firstDay });
   return { status, calendars, events, firstDay, lastDay };
 }
 

@@ -1,0 +1,87 @@
+import { tray } from '../fakes/expoNotifications';
+import { choose, get, launch, pick, press, query, screen, type } from '../support/app';
+import { eventNames, eventsInWeekOf, launchWithEvent, saveFor } from '../support/calendar';
+
+const NIGHT = { startTime: '22:00', endTime: '06:00', recurrence: 'weekly' };
+
+test.each([
+  ['2027-03-27', '2027-03-28', ['2027-03-28', '2027-04-04', '2027-10-31']],
+  ['2027-03-20', '2027-03-21', ['2027-03-28', '2027-10-31']],
+])('a weekly night from %s ends at 06:00, whatever the clock does', async (startDate, endDate, sundays) => {
+  await launchWithEvent({ ...NIGHT, startDate, endDate }, startDate);
+  for (const sunday of sundays) {
+    expect(await eventsInWeekOf(sunday)).toEqual([
+      'Event, Saturday, 22:00–24:00',
+      'Event, Sunday, 00:00–06:00',
+    ]);
+  }
+});
+
+test('a series that starts at a time that its first day lacks has that time afterwards', async () => {
+  await launchWithEvent(
+    { startDate: '2027-03-28', startTime: '02:30', endTime: '04:00', recurrence: 'weekly' },
+    '2027-04-04',
+  );
+  expect(eventNames()).toEqual(['Event, Sunday, 02:30–04:00']);
+});
+
+test('Until ends a series and its reminders, and can be taken away', async () => {
+  await launch({ url: '/calendar' });
+  await press('Add event');
+  type('Title', 'Course');
+  await choose('Daily');
+  await choose('At time');
+  await pick('End date', '2027-01-08');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/set “Until”/);
+  await pick('End date', '2027-01-06');
+  await pick('Until', '2027-01-05');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/can’t end before/);
+  await pick('Until', '2027-01-08');
+  await press('Save');
+  expect([eventNames().length, tray.pending().length]).toEqual([3, 3]);
+
+  await press('Course, Thursday');
+  await press(/^Clear/);
+  await press('Save');
+  expect(query('button', 'Only this one')).toBeNull();
+  await press('This and later ones');
+  expect(eventNames()).toHaveLength(5);
+});
+
+describe('April 18, in a weekly series from March 21', () => {
+  const USUAL = ['Event, Sunday, 14:00–15:00'];
+  const SATURDAY = ['Event, Saturday, 14:00–15:00'];
+
+  async function threeWeeks() {
+    const weeks = [];
+    for (const day of ['2027-04-11', '2027-04-18', '2027-04-25']) weeks.push(await eventsInWeekOf(day));
+    return weeks;
+  }
+
+  beforeEach(async () => {
+    await launchWithEvent({ startDate: '2027-03-21', recurrence: 'weekly' }, '2027-04-18');
+    await press('Event');
+  });
+
+  test.each([
+    ['Only this one', [USUAL, SATURDAY, USUAL]],
+    ['This and later ones', [USUAL, SATURDAY, SATURDAY]],
+  ])('opens on its own date, and moves with "%s"', async (scope, weeks) => {
+    expect(get('button', 'Start date, Sun, Apr 18')).toBeVisible();
+    await pick('Start date', '2027-04-17');
+    await saveFor('Cancel');
+    await saveFor(scope);
+    expect(await threeWeeks()).toEqual(weeks);
+  });
+
+  test.each([
+    ['Only this one', [USUAL, [], USUAL]],
+    ['This and later ones', [USUAL, [], []]],
+  ])('is deleted with "%s"', async (scope, weeks) => {
+    await press('Delete Event');
+    await press(scope);
+    expect(await threeWeeks()).toEqual(weeks);
+  });
+});
