@@ -10,7 +10,8 @@ const NOT_SHIPPED = ['tests', 'e2e', 'bench'];
 const LIBRARY_OWNERS = {
   'expo-notifications': 'src/services/device/notifier.js',
   'expo-calendar/legacy': 'src/services/device/deviceCalendar.js',
-  'expo-sqlite': 'src/store/database.js',
+  'expo-file-system': 'src/services/device/backupFiles.js',
+  'expo-sqlite': 'src/store/databaseFiles.js',
   '@react-native-async-storage/async-storage': 'src/store/preferences.js',
   luxon: 'src/utils/zones.js',
 };

@@ -1,8 +1,8 @@
 import '../global.css';
 import { Stack } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import StorageProblem from '../src/components/data/StorageProblem';
 import AppFrame from '../src/components/shell/AppFrame';
-import StorageProblem from '../src/components/shell/StorageProblem';
 import useColors from '../src/hooks/useColors';
 import useStartup from '../src/hooks/useStartup';
 import { awaitReplacement } from '../src/store/arrival';
@@ -34,7 +34,7 @@ const SCREENS = [
 ];
 
 function Screens() {
-  const isOnboarded = usePreferences((preferences) => preferences.isOnboarded);
+  const isOnboarded = usePreferences((preferences) => preferences.onboarded);
   const { page } = useColors();
   return (
     <Stack

@@ -18,6 +18,20 @@ test('closing the page in a burst of ticks loses none that was shown', async ({ 
   expect(await reopened.getByRole('checkbox', { checked: true }).count()).toBeGreaterThanOrEqual(shown);
 });
 
+test('a database of release 1.0.0 opens, and a task is then added, ticked and reminded', async ({
+  app,
+  page,
+}) => {
+  await app.openFull();
+  await app.addTask('New', { Time: '10:04' });
+  await app.press('Call the dentist', 'checkbox');
+  await expect(app.ring).toHaveAttribute('aria-valuenow', '67');
+  await app.press('Settings');
+  await expect(page.getByText('Next reminder: New, today at 10:04')).toBeVisible();
+  await page.clock.fastForward('04:00');
+  await expect.poll(() => page.evaluate(() => window.rung[0]?.title)).toBe('New');
+});
+
 test('deleting all data leaves no deleted text in the files', async ({ app, page }) => {
   await app.addTask('Secret rendezvous');
   expect(await readStoredText(page)).toContain('Secret rendezvous');
@@ -54,14 +68,24 @@ test.describe('when storage fails', () => {
     expect(await readStoredText(page)).toContain('Call the dentist');
   });
 
-  test('a failed write shows an error and leaves the screen unchanged', async ({ app, page }) => {
-    await app.openFull(
-      '/',
-      "CREATE TRIGGER full BEFORE UPDATE OF done ON tasks BEGIN SELECT raise(ABORT, 'disk is full'); END;",
-    );
+  test('a full disk is named, changes nothing on screen, and lets all data be deleted', async ({
+    app,
+    page,
+    baseURL,
+  }) => {
+    await app.openFull('/');
+    await expect(app.ring).toBeVisible();
+    const session = await page.context().newCDPSession(page);
+    await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+    await page.reload();
     await app.press('Call the dentist', 'checkbox');
-    await expect(page.getByRole('alert')).toContainText('Couldn’t save');
+    await expect(page.getByRole('alert')).toContainText('storage is full');
     await expect(app.get('checkbox', 'Call the dentist')).not.toBeChecked();
     await expect(app.ring).toHaveAttribute('aria-valuenow', '50');
+
+    for (const button of ['Settings', 'Delete all data', 'Delete', 'Delete']) await app.press(button);
+    await expect(app.get('heading', 'Settings')).toBeHidden();
+    await expect(app.get('button', /^(Retry|Continue)$/)).toBeVisible();
+    expect(await readStoredText(page)).not.toContain('Call the dentist');
   });
 });

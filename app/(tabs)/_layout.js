@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { enableScreens } from 'react-native-screens';
 import TabBar, { TAB_ICONS } from '../../src/components/shell/TabBar';
 import useReminders from '../../src/hooks/useReminders';
+import { startSafekeeping } from '../../src/services/backup/automatic';
 import { startCalendarSync } from '../../src/services/calendar/sync';
 import { IS_BROWSER } from '../../src/utils/platform';
 
@@ -13,6 +14,7 @@ export default function TabsLayout() {
   // The tabs stay mounted under every other screen, and by now a tapped reminder has somewhere to go.
   useReminders();
   useEffect(() => startCalendarSync(), []);
+  useEffect(() => startSafekeeping(), []);
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {Object.keys(TAB_ICONS).map((name) => (

@@ -1,16 +1,15 @@
-import Loaded from '../../src/components/common/Loaded';
 import Screen from '../../src/components/common/Screen';
-import SettingsForm from '../../src/components/settings/SettingsForm';
-import useLiveQuery from '../../src/hooks/useLiveQuery';
+import Settings from '../../src/components/settings/Settings';
 import useLocale from '../../src/hooks/useLocale';
-import { readProfile } from '../../src/services/profile';
+import { usePreferences } from '../../src/store/preferences';
 
 export default function SettingsRoute() {
   const { t } = useLocale();
-  const result = useLiveQuery(readProfile);
+  // A draft of the data that a restore has replaced must not live on.
+  const fileInUse = usePreferences(({ databases }) => databases.live);
   return (
     <Screen title={t('settings.title')}>
-      <Loaded result={result}>{(profile) => <SettingsForm profile={profile} />}</Loaded>
+      <Settings key={fileInUse} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 // The `app` fixture: an onboarded app on Wednesday 2027-01-06 at 10:00 in Paris, driven by role and name.
 import { test as base, expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+import initSqlJs from 'sql.js';
 import { spokenName } from '../../tests/support/names';
 import { serveExport } from './browser';
 import { replaceDatabase } from './storedFile';
@@ -27,13 +28,13 @@ function drive(page) {
   const field = (label) =>
     page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last();
 
-  /** Moves one finger along `points`, holding it still for `holdMs` before lifting it. */
+  /** Moves one finger along `points`, after holding it still on the first for `holdMs`. */
   async function touch(points, holdMs = 0) {
     const session = await page.context().newCDPSession(page);
     const send = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
     await send('touchStart', [points[0]]);
-    for (const point of points.slice(1)) await send('touchMove', [point]);
     await page.waitForTimeout(holdMs);
+    for (const point of points.slice(1)) await send('touchMove', [point]);
     await send('touchEnd', []);
   }
 
@@ -60,11 +61,28 @@ function drive(page) {
     ring: get('progressbar', 'Day progress'),
     longPress: async (locator) => touch([await centreOf(locator)], 900),
 
-    async swipe(locator, dx, dy = 0) {
+    async swipe(locator, dx, dy = 0, holdMs = 0) {
       const { x, y } = await centreOf(locator);
       await touch(
         Array.from({ length: 11 }, (_, step) => ({ x: x + (dx * step) / 10, y: y + (dy * step) / 10 })),
+        holdMs,
       );
+    },
+
+    async doubleTap(name) {
+      const { x, y } = await centreOf(get('button', name));
+      await page.mouse.dblclick(x, y, { delay: 40 });
+    },
+
+    /** Resolves to the path of the downloaded file. */
+    async saveBackup() {
+      const [download] = await Promise.all([page.waitForEvent('download'), press('Save a backup')]);
+      return download.path();
+    },
+
+    async chooseBackup(file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Restore a backup')]);
+      await chooser.setFiles(file);
     },
 
     async addTask(title, fields = {}) {
@@ -73,10 +91,10 @@ function drive(page) {
     },
 
     /** Reopens the app on the version 1 dump, which has something in every table, and any further `sql`. */
-    async openFull(path = '/', sql = '') {
-      await replaceDatabase(page, (database) =>
-        database.exec(readFileSync('tests/fixtures/version-1.sql', 'utf8') + sql),
-      );
+    async openFull(path = '/', sql = '', damage = (bytes) => bytes) {
+      const database = new (await initSqlJs()).Database();
+      database.exec(readFileSync('tests/fixtures/version-1.sql', 'utf8') + sql);
+      await replaceDatabase(page, damage(database.export()));
       await page.goto(path);
     },
   };

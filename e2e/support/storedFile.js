@@ -1,8 +1,8 @@
 // The database as a file in the browser's private file system, reached from a blank page of the app's origin.
-const initSqlJs = require('sql.js');
 
 // expo-sqlite keeps each file behind a header of this size, which starts with the file's name.
 const HEADER_BYTES = 4096;
+const PIECE_BYTES = 8_000_000;
 
 /** Closes the app in this page, so that its files can be opened. */
 async function leaveApp(page) {
@@ -24,36 +24,35 @@ async function readStoredText(page) {
   });
 }
 
-/** Replaces the database of an app that has run once with one that `fill(database)` makes in sql.js. */
-async function replaceDatabase(page, fill) {
-  const database = new (await initSqlJs()).Database();
-  fill(database);
-  const base64 = Buffer.from(database.export()).toString('base64');
-
+/** Replaces the database of an app that has run once with a file of these `bytes`. */
+async function replaceDatabase(page, bytes) {
   await leaveApp(page);
-  await page.evaluate(
-    async ([encoded, headerBytes]) => {
-      // The app's worker holds the files for a moment after its page has gone.
-      const openForWriting = (handle, tries = 100) =>
-        handle.createWritable({ keepExistingData: true }).catch(async (error) => {
-          if (tries === 0) throw error;
-          await new Promise((resolve) => setTimeout(resolve, 100));
-          return openForWriting(handle, tries - 1);
-        });
+  // One message to the page cannot hold a large file.
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    await page.evaluate(
+      (base64) => void (window.pieces ??= []).push(Uint8Array.fromBase64(base64)),
+      Buffer.from(bytes.subarray(start, start + PIECE_BYTES)).toString('base64'),
+    );
+  }
+  await page.evaluate(async (headerBytes) => {
+    // The app's worker holds the files for a moment after its page has gone.
+    const openForWriting = (handle, tries = 100) =>
+      handle.createWritable({ keepExistingData: true }).catch(async (error) => {
+        if (tries === 0) throw error;
+        await new Promise((resolve) => setTimeout(resolve, 100));
+        return openForWriting(handle, tries - 1);
+      });
 
-      for (const handle of window.storedFiles) {
-        const file = await openForWriting(handle);
-        const [name] = (await (await handle.getFile()).slice(0, 512).text()).split('\0');
-        await file.truncate(headerBytes);
-        if (name.endsWith('planner.db')) {
-          const data = Uint8Array.from(atob(encoded), (character) => character.charCodeAt(0));
-          await file.write({ type: 'write', position: headerBytes, data });
-        }
-        await file.close();
+    for (const handle of window.storedFiles) {
+      const file = await openForWriting(handle);
+      const [name] = (await (await handle.getFile()).slice(0, 512).text()).split('\0');
+      await file.truncate(headerBytes);
+      if (name.endsWith('planner.db')) {
+        await file.write({ type: 'write', position: headerBytes, data: new Blob(window.pieces) });
       }
-    },
-    [base64, HEADER_BYTES],
-  );
+      await file.close();
+    }
+  }, HEADER_BYTES);
 }
 
 module.exports = { readStoredText, replaceDatabase };

@@ -21,14 +21,14 @@ function guardBrowser({ hasUnsaved, onBack }) {
 }
 
 /** Asks before a form with changes is left without saving. */
-export default function useLeaveGuard(form) {
+export default function useLeaveGuard(form, messageKey = 'common.discardMessage') {
   const { t } = useLocale();
   const navigation = useNavigation();
 
   usePreventRemove(form.isChanged, async ({ data }) => {
     const question = {
       title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
+      message: t(messageKey),
       action: t('common.discard'),
       icon: 'create-outline',
     };

@@ -8,6 +8,7 @@ import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Uniwind } from 'uniwind';
 import { followDevice, openStorage, storageProblem } from '../services/lifecycle';
+import { EVERYTHING, onChange } from '../store/changes';
 import { IS_BROWSER } from '../utils/platform';
 
 const FONTS = { WorkSans_400Regular, WorkSans_600SemiBold, WorkSans_700Bold, ...Ionicons.font };
@@ -34,9 +35,12 @@ export default function useStartup() {
   const [status, setStatus] = useState(null);
 
   useEffect(() => {
-    start().then(setStatus);
-    return followDevice();
+    const begin = () => start().then(setStatus);
+    begin();
+    return onChange([EVERYTHING], begin);
   }, []);
+
+  useEffect(() => followDevice(), []);
 
   useEffect(() => {
     if (status) hide();

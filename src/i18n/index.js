@@ -22,3 +22,5 @@ export const localeFor = memoize((language, tag, uses24HourClock) => {
 
   return { language, t, format };
 });
+
+export const isLanguage = (value) => Object.keys(LANGUAGE_NAMES).includes(value);

@@ -1,3 +1,4 @@
+import { isDamage } from '../store/database';
 import { currentLocale } from '../store/preferences';
 import { dismissToast, postToast, useToasts } from '../store/toasts';
 
@@ -23,11 +24,15 @@ export class ExplainedError extends Error {
 // A browser over its quota, and a phone that cannot extend the log, report an I/O error.
 const isStorageFull = (error) => /disk is full|disk I\/O error|no space left|quota/i.test(error.message);
 
+function causeOf(error) {
+  if (isDamage(error)) return 'failures.damaged';
+  return isStorageFull(error) ? 'failures.storageFull' : error.messageKey;
+}
+
 /** `subject` is the key of the general message for this kind of work. */
 export function reportFailure(error, subject = 'failures.save') {
   console.error(error);
-  const key = error.messageKey ?? (isStorageFull(error) ? 'failures.storageFull' : subject);
-  postToast({ message: currentLocale().t(key), isError: true, subject });
+  postToast({ message: currentLocale().t(causeOf(error) ?? subject), isError: true, subject });
 }
 
 /** Waits for `work`. Once it succeeds, the message of an earlier failure at the same kind of work is untrue. */

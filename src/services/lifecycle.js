@@ -2,10 +2,11 @@
 import { AppState } from 'react-native';
 import { refreshAccessibility } from '../store/accessibility';
 import { announce } from '../store/changes';
-import { emptyDatabase, openDatabase, scrubDatabase } from '../store/database';
+import { eraseStorage, isDamage } from '../store/database';
 import { NewerDatabaseError } from '../store/migrate';
 import { followMinutes, refreshMoment } from '../store/moment';
-import { forgetPreferences, loadPreferences, markOnboarded, refreshLocale } from '../store/preferences';
+import { currentLocale, loadPreferences, refreshLocale, storePreferences } from '../store/preferences';
+import { dismissToast } from '../store/toasts';
 import { forgetSteps } from '../store/undoHistory';
 import { switchCalendarSync } from './calendar/sync';
 import { attempt } from './failures';
@@ -14,13 +15,14 @@ import { allowReminders, cancelAllReminders } from './reminders/engine';
 
 /** Opens what is stored, and resolves to the profile. */
 export async function openStorage() {
-  await Promise.all([loadPreferences(), refreshAccessibility(), openDatabase()]);
+  await Promise.all([loadPreferences(), refreshAccessibility()]);
   return readProfile();
 }
 
 /** Why `openStorage` failed, as a key under `storage`. */
 export function storageProblem(error) {
   if (error instanceof NewerDatabaseError) return 'newer';
+  if (isDamage(error)) return 'damaged';
   return /NoModificationAllowedError|Access Handle/.test(error.message) ? 'otherTab' : 'unreadable';
 }
 
@@ -40,18 +42,21 @@ export function followDevice() {
   };
 }
 
-export async function finishOnboarding({ wantsCalendar }) {
-  await markOnboarded();
-  // The prompts come over Today, so one that is never answered blocks nothing.
+/** The prompts come over the app, so one that is never answered blocks nothing. */
+export async function askForAccess({ calendarSync }) {
   await attempt(allowReminders(), 'failures.reminders');
-  if (wantsCalendar) await switchCalendarSync(true);
+  if (calendarSync) await switchCalendarSync(true);
+}
+
+export async function finishOnboarding({ wantsCalendar }) {
+  await storePreferences({ language: currentLocale().language, onboarded: true });
+  await askForAccess({ calendarSync: wantsCalendar });
 }
 
 export async function deleteEverything() {
-  await emptyDatabase();
   // An Undo left on screen would bring a task back.
   forgetSteps();
+  dismissToast();
+  await eraseStorage();
   await cancelAllReminders();
-  await attempt(scrubDatabase(), 'failures.scrub');
-  await forgetPreferences();
 }

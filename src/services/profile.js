@@ -19,7 +19,7 @@ export async function saveProfile(draft) {
   await write(['profile'], async (db) => {
     const profile = await selectProfile(db);
     // The target that onboarding replaces was never the person's own.
-    if (usePreferences.getState().isOnboarded && fields.dailyKcalTarget !== profile.dailyKcalTarget) {
+    if (usePreferences.getState().onboarded && fields.dailyKcalTarget !== profile.dailyKcalTarget) {
       await keepPastTarget(db, { today: readMoment().today, profile });
     }
     await db.update('profile', PROFILE_ID, fields);

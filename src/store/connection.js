@@ -31,6 +31,11 @@ function createStatementPool(sqlite) {
   };
 }
 
+function updateById(columns) {
+  const updates = columns.filter((column) => column !== 'id').map((name) => `${name} = excluded.${name}`);
+  return `ON CONFLICT (id) DO UPDATE SET ${updates}`;
+}
+
 export function createConnection(sqlite) {
   const withStatement = createStatementPool(sqlite);
 
@@ -61,12 +66,26 @@ export function createConnection(sqlite) {
     return id;
   }
 
+  /** Adds any number of rows of the same shape, in one statement. */
+  async function insertAll(table, rows, onConflict = () => '') {
+    if (rows.length === 0) return;
+    const columns = Object.keys(rows[0]);
+    // Without a WHERE, SQLite takes ON CONFLICT for the ON of a join.
+    await run(
+      `INSERT INTO ${table} (${columns}) SELECT ${columns.map((_, index) => `value ->> ${index}`)}
+       FROM json_each(?) WHERE true ${onConflict(columns)}`,
+      JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
+    );
+  }
+
   return {
+    close: () => sqlite.closeAsync(),
     exec,
     run,
     all,
     first,
     insert,
+    insertAll,
     update,
     find: (table, id) => first(`SELECT * FROM ${table} WHERE id = ?`, id),
     toggle: (table, id, column) => run(`UPDATE ${table} SET ${column} = NOT ${column} WHERE id = ?`, id),
@@ -79,18 +98,8 @@ export function createConnection(sqlite) {
     findAll: (table, ids) =>
       all(`SELECT * FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, JSON.stringify(ids)),
 
-    /** Adds, or updates by id, any number of rows of the same shape, in one statement. */
-    async putAll(table, rows) {
-      if (rows.length === 0) return;
-      const columns = Object.keys(rows[0]);
-      const updates = columns.filter((column) => column !== 'id').map((name) => `${name} = excluded.${name}`);
-      // Without a WHERE, SQLite takes ON CONFLICT for the ON of a join.
-      await run(
-        `INSERT INTO ${table} (${columns}) SELECT ${columns.map((_, index) => `value ->> ${index}`)}
-         FROM json_each(?) WHERE true ON CONFLICT (id) DO UPDATE SET ${updates}`,
-        JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
-      );
-    },
+    /** Like `insertAll`, but a row whose id is taken is updated. */
+    putAll: (table, rows) => insertAll(table, rows, updateById),
 
     removeAll: (table, ids) =>
       run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, JSON.stringify(ids)),

@@ -1,36 +1,38 @@
 // One connection and one queue: a transaction never sees another job's statements.
-import { openDatabaseAsync } from 'expo-sqlite';
 import { create } from 'zustand';
-import { IS_BROWSER } from '../utils/platform';
 import { createQueue } from '../utils/queue';
-import { announce } from './changes';
-import { createConnection } from './connection';
-import { migrate } from './migrate';
+import { announce, EVERYTHING } from './changes';
+import { FILE_NAMES, openFile, readyForUse, removeFile, removeJournal } from './databaseFiles';
+import { forgetPreferences, storePreferences, usePreferences } from './preferences';
 
-// The browser's file system has no shared memory, and WAL does without it only under an exclusive lock.
-const SETTINGS = `
-  PRAGMA locking_mode = ${IS_BROWSER ? 'EXCLUSIVE' : 'NORMAL'};
-  PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = FULL;
-  PRAGMA secure_delete = ON`;
+const CLOSED = { db: null, isReady: false, isDamaged: false };
 
 // This outlives the root component. On Android a second opening shares the first one's native
 // handle, which is closed when the first is collected.
-const opened = create(() => ({ db: null, enqueue: createQueue() }));
+export const useDatabase = create(() => ({ ...CLOSED, enqueue: createQueue() }));
 
-const inTurn = (job) => opened.getState().enqueue(() => job(opened.getState().db));
+const enqueue = (job) => useDatabase.getState().enqueue(() => job(useDatabase.getState()));
 
-/** Opens the file once for each JS runtime, and readies it. It may be called again, also after a failure. */
-export const openDatabase = () =>
-  inTurn(async (existing) => {
-    const db = existing ?? createConnection(await openDatabaseAsync('planner.db'));
-    opened.setState({ db });
-    await db.exec(SETTINGS);
-    await migrate(db);
+export const isDamage = (error) => /malformed|not a database/.test(error.message);
+
+async function open(existing) {
+  const db = existing ?? (await openFile(usePreferences.getState().databases.live));
+  useDatabase.setState({ db });
+  await readyForUse(db);
+  useDatabase.setState({ isReady: true });
+  return db;
+}
+
+/** The first one opens the file. Every screen waits for `load`, so it must wait for nothing but the database. */
+export const read = (load) =>
+  enqueue(async ({ db, isReady }) => {
+    try {
+      return await load(isReady ? db : await open(db));
+    } catch (error) {
+      if (isDamage(error)) useDatabase.setState({ isDamaged: true });
+      throw error;
+    }
   });
-
-/** Every screen waits for `load`, so it must wait for nothing but the database. */
-export const read = (load) => inTurn(load);
 
 /** A read that screens can follow: it is run again whenever one of its `topics` is announced. */
 export const defineQuery = (topics, load) =>
@@ -38,18 +40,29 @@ export const defineQuery = (topics, load) =>
 
 /** Runs `change` as one transaction, then announces the `topics` that it touched. */
 export async function write(topics, change) {
-  const result = await inTurn((db) => db.transaction(() => change(db)));
+  const result = await read((db) => db.transaction(() => change(db)));
   announce(topics);
   return result;
 }
 
-/** Empties every table and puts the profile back to its defaults. */
-export const emptyDatabase = () =>
-  write([], async (db) => {
-    const tables = await db.all("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name");
-    for (const { name } of tables) await db.exec(`DELETE FROM ${name}`);
-    await db.insert('profile', { id: 1 });
+/** Puts the open file `next` in use. The one step that does it is storing the `preferences`, which name it. */
+export const switchDatabase = (next, preferences) =>
+  enqueue(async ({ db }) => {
+    await readyForUse(next);
+    await db?.close();
+    useDatabase.setState(CLOSED);
+    await removeJournal(usePreferences.getState().databases.live);
+    await storePreferences(preferences);
+    useDatabase.setState({ db: next, isReady: true });
+    announce([EVERYTHING]);
   });
 
-/** Deleted text lingers in the write-ahead log until the file is rebuilt and the log is cut. */
-export const scrubDatabase = () => inTurn((db) => db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
+/** It neither reads nor writes a file, so it works on damaged ones and on a full disk. */
+export const eraseStorage = () =>
+  enqueue(async ({ db }) => {
+    await db?.close();
+    useDatabase.setState(CLOSED);
+    for (const name of FILE_NAMES) await removeFile(name);
+    await forgetPreferences();
+    announce([EVERYTHING]);
+  });

@@ -49,3 +49,7 @@ test('iOS uses the scene life cycle, without which iOS 27 does not launch the ap
     },
   });
 });
+
+test('an iPhone’s backup holds the preferences, which name the database file in use', () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});

@@ -4,6 +4,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, BackHandler, Platform } from 'react-native';
+import { shelf } from '../fakes/expoFiles';
 import { tray } from '../fakes/expoNotifications';
 import { unstyledClassNames } from './classNames';
 import { spokenName } from './names';
@@ -122,6 +123,16 @@ export async function addTask(title, { date, time, reminder } = {}) {
 export async function chooseOption(title, option) {
   await press(`Options for ${title}`);
   await press(option);
+}
+
+export async function restoreFrom(text, answer = 'Restore') {
+  shelf.offer(text);
+  await press('Restore a backup');
+  await press(answer);
+}
+
+export async function deleteAllData() {
+  for (const button of ['Delete all data', 'Delete', 'Delete']) await press(button);
 }
 
 export const testOnAndroid = (...args) => Platform.OS === 'android' && test(...args);

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Uniwind } from 'uniwind';
 import { disk } from '../fakes/sqlite';
 import { resetStores } from '../fakes/zustand';
@@ -12,5 +13,6 @@ export function endProcess() {
 /** A new process on an empty disk. */
 export async function reinstall() {
   await disk.reset();
+  await AsyncStorage.clear();
   endProcess();
 }

@@ -2,7 +2,7 @@
 import { readEvent, saveEvent } from '../../src/services/calendar/events';
 import { saveDream } from '../../src/services/dreams';
 import { planMeal } from '../../src/services/meals';
-import { saveProfile } from '../../src/services/profile';
+import { readProfile, saveProfile } from '../../src/services/profile';
 import { saveQuest } from '../../src/services/quests';
 import { saveRecipe } from '../../src/services/recipes';
 import { planSession } from '../../src/services/sessions';
@@ -10,7 +10,7 @@ import { readTask, saveTask } from '../../src/services/tasks/saving';
 import { saveWorkout } from '../../src/services/workouts';
 import { PLAIN_REPEAT } from '../../src/utils/rules/repeat';
 
-export { openDatabase } from '../../src/store/database';
+export const openDatabase = readProfile;
 
 export const TODAY = '2027-01-06';
 export const MONDAY = '2027-01-04';

@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 import { agenda } from '../fakes/expoCalendar';
+import { shelf } from '../fakes/expoFiles';
 import { tray } from '../fakes/expoNotifications';
 import { phone } from '../fakes/phone';
 import { disk } from '../fakes/sqlite';
@@ -12,9 +13,12 @@ import { endProcess } from './process';
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('../fakes/sqlite'));
 jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
 }));
 jest.mock('expo-notifications', () => require('../fakes/expoNotifications'));
 jest.mock('expo-calendar/legacy', () => require('../fakes/expoCalendar'));
+jest.mock('expo-file-system', () => require('../fakes/expoFiles'));
+jest.mock('expo-document-picker', () => require('../fakes/expoFiles'));
 jest.mock('expo-localization', () => require('../fakes/phone'));
 jest.mock('zustand', () => require('../fakes/zustand'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -47,7 +51,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   jest.useFakeTimers({ now: new Date('2027-01-06T09:00:00Z') });
   jest.clearAllMocks();
-  [phone, tray, agenda].forEach((fake) => fake.reset());
+  [phone, tray, agenda, shelf].forEach((fake) => fake.reset());
   endProcess();
   logged.start();
 });

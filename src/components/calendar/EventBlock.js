@@ -13,31 +13,50 @@ export const GridContext = createContext(null);
 
 const Line = (props) => <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.2} {...props} />;
 
-/** Each word is a text of its own, so one that is too long is cut short and never broken. */
-function Caption({ title, when, isOnPhone, isWide }) {
+/** Each piece is a text of one line, so a word that is too long is cut short and never broken. */
+function piecesOf(title, { isOneDay, sharesWidth, isShort }) {
+  const words = title.match(/\S+\s*/g);
+  if (isOneDay) return isShort ? [title] : words;
+  return words.slice(0, sharesWidth ? 1 : MAX_WORDS);
+}
+
+function Caption({ pieces, when, isOnPhone, isWide }) {
   return (
     <View className={`flex-row flex-wrap items-center gap-x-0.75 ${isWide ? 'px-1.5' : 'pl-0.5'}`}>
       {isOnPhone && <Icon name="phone-portrait" size={11} tone="good" />}
-      {title
-        .match(/\S+\s*/g)
-        .slice(0, isWide ? undefined : MAX_WORDS)
-        .map((word, index) => (
-          <Line key={index} variant={isWide ? 'metaStrong' : 'meta'}>
-            {word}
-          </Line>
-        ))}
-      {isWide && <Line>{when}</Line>}
+      {pieces.map((piece, index) => (
+        <Line key={index} variant={isWide ? 'metaStrong' : 'meta'}>
+          {piece}
+        </Line>
+      ))}
+      {isWide && when && <Line>{when}</Line>}
     </View>
   );
 }
 
 /** An occurrence on one day. `when` words that day's part of it, and `captionShift` moves its words down. */
-export default function EventBlock({ occurrence, day, when, sharesWidth, captionShift, className, style }) {
+export default function EventBlock({
+  occurrence,
+  day,
+  when,
+  sharesWidth,
+  isShort,
+  captionShift,
+  className,
+  style,
+}) {
   const { t, format } = useLocale();
   const { isOneDay, showDay, onSaved } = use(GridContext);
   const { isOnPhone } = occurrence;
   const title = titleOf(occurrence, t);
-  const caption = <Caption title={title} when={when} isOnPhone={isOnPhone} isWide={isOneDay} />;
+  const caption = (
+    <Caption
+      pieces={piecesOf(title, { isOneDay, sharesWidth, isShort })}
+      when={!occurrence.allDay && when}
+      isOnPhone={isOnPhone}
+      isWide={isOneDay}
+    />
+  );
 
   const colors = isOnPhone ? 'border-good bg-good-tint' : 'border-accent bg-accent-tint';
   return (

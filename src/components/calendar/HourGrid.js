@@ -60,6 +60,7 @@ function DayColumn({ day, timed, isToday, scrollY }) {
           day={day}
           when={format.timeRange(startTime, endTime)}
           sharesWidth={lanes > 1}
+          isShort={bottom - top < CAPTION_HEIGHT}
           captionShift={stickyShift(scrollY, { top, bottom })}
           className="absolute"
           style={{

@@ -10,6 +10,7 @@ import FormBody from '../common/form/FormBody';
 import Icon from '../common/Icon';
 import LeadCard from '../common/LeadCard';
 import Text from '../common/Text';
+import RestoreButton from '../data/RestoreButton';
 import CalendarSyncSwitch from '../settings/CalendarSyncSwitch';
 import GoalFields from '../settings/GoalFields';
 import LanguageField from '../settings/LanguageField';
@@ -66,6 +67,7 @@ export default function OnboardingSteps({ profile }) {
         <Text tone="haze">{t(`onboarding.${name}.text`)}</Text>
       </LeadCard>
       {name === 'welcome' && <LanguageField />}
+      {name === 'welcome' && <RestoreButton />}
       {name === 'goal' && <GoalFields form={form} />}
       {name === 'access' && <CalendarSyncSwitch value={wantsCalendar} onChange={setWantsCalendar} />}
     </FormBody>

@@ -1,7 +1,7 @@
 import useLocale from '../../hooks/useLocale';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { attempt } from '../../services/failures';
-import { chooseLanguage } from '../../store/preferences';
+import { storePreferences } from '../../store/preferences';
 import ChoiceField from '../common/form/ChoiceField';
 
 export default function LanguageField() {
@@ -12,7 +12,7 @@ export default function LanguageField() {
       options={Object.keys(LANGUAGE_NAMES)}
       titleOf={(option) => LANGUAGE_NAMES[option]}
       value={language}
-      onChange={(chosen) => attempt(chooseLanguage(chosen))}
+      onChange={(chosen) => attempt(storePreferences({ language: chosen }))}
     />
   );
 }

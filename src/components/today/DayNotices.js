@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import useLocale from '../../hooks/useLocale';
 import useObstacle from '../../hooks/useObstacle';
 import Notice from '../common/Notice';
+import { BackupSuggestion, FolderGoneNotice } from '../data/BackupNotices';
 import ObstacleNotice from '../reminders/ObstacleNotice';
 
 // Nobody sets a workout's reminder, so only the Sport tab speaks of it.
@@ -19,6 +20,8 @@ export default function DayNotices({ leftoverCount }) {
           action={{ label: t('tasks.review'), onPress: () => router.navigate('/task/review') }}
         />
       )}
+      <FolderGoneNotice />
+      <BackupSuggestion />
     </>
   );
 }

@@ -31,9 +31,11 @@ export default function FormBody({ footer, children }) {
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View className="flex-row gap-2 bg-page px-4 py-3">{footer}</View>
-      </KeyboardStickyView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View className="flex-row gap-2 bg-page px-4 py-3">{footer}</View>
+        </KeyboardStickyView>
+      )}
     </>
   );
 }

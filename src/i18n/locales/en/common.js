@@ -120,6 +120,9 @@ export default {
     workoutTimes: 'Workout times',
     morning: 'Morning',
     evening: 'Evening',
+    saveHint: 'Only this card waits for Save. The other settings apply at once.',
+    discardMessage:
+      'Your goal and workout times have not been saved. The other settings already apply, and stay.',
   },
   scope: {
     save: 'Change “%{name}”?',

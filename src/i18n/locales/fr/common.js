@@ -131,6 +131,9 @@ export default {
     workoutTimes: 'Horaires des séances',
     morning: 'Matin',
     evening: 'Soir',
+    saveHint: 'Seule cette carte doit être enregistrée. Les autres réglages s’appliquent aussitôt.',
+    discardMessage:
+      'Votre objectif et vos heures de séance ne sont pas enregistrés. Les autres réglages sont déjà appliqués, et le restent.',
   },
   scope: {
     save: 'Modifier «\u00a0%{name}\u00a0»\u00a0?',

@@ -7,7 +7,7 @@ const DETAILS = `
   searchText TEXT NOT NULL DEFAULT '',
   important INTEGER NOT NULL DEFAULT 0 CHECK (important IN (0, 1)),
   time TEXT CHECK (time IS strftime('%H:%M', time) AND time < '24:00'),
-  reminderMin INTEGER CHECK (reminderMin >= 0 AND (time IS NOT NULL OR reminderMin % 1440 = 0)),
+  reminderMin INTEGER CHECK (reminderMin BETWEEN 0 AND 10080 AND (time IS NOT NULL OR reminderMin % 1440 = 0)),
   keepsReminding INTEGER NOT NULL DEFAULT 0 CHECK (keepsReminding IN (0, 1)),
   position INTEGER NOT NULL,`;
 
