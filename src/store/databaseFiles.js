@@ -12,6 +12,7 @@ const SETTINGS = `
   PRAGMA locking_mode = ${IS_BROWSER ? 'EXCLUSIVE' : 'NORMAL'};
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
   PRAGMA secure_delete = ON`;
 
 export const openFile = async (name) => ({ ...createConnection(await openDatabaseAsync(name)), name });

@@ -1,6 +1,7 @@
 // A day is a YYYY-MM-DD string. Arithmetic runs in UTC, where no clock change can bend it.
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { memoize } from './memoize';
 
 dayjs.extend(utc);
 
@@ -24,7 +25,7 @@ export const isTime = (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 
 /** Lands on the last day of a month that is too short. */
-export const addMonths = (day, count) => toDay(dayjs.utc(day).add(count, 'month'));
+export const addMonths = memoize((day, count) => toDay(dayjs.utc(day).add(count, 'month')));
 
 export const dayGap = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
@@ -33,7 +34,7 @@ const monthNumber = (day) => 12 * Number(day.slice(0, 4)) + Number(day.slice(5, 
 /** How many pages of a calendar lie between two days. */
 export const monthGap = (from, to) => monthNumber(to) - monthNumber(from);
 
-export const lastOfMonth = (day) => toDay(dayjs.utc(day).endOf('month'));
+export const lastOfMonth = memoize((day) => toDay(dayjs.utc(day).endOf('month')));
 
 export const earlierOf = (a, b) => (a < b ? a : b);
 

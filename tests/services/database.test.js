@@ -29,6 +29,7 @@ import {
   stopRepeating,
 } from '../../src/services/tasks/moving';
 import { addTasks } from '../../src/services/tasks/saving';
+import { readStreakBefore } from '../../src/services/tasks/streak';
 import { toggleTask } from '../../src/services/tasks/ticking';
 import { readUpcoming } from '../../src/services/tasks/upcoming';
 import { undoLastStep } from '../../src/services/undo';
@@ -188,7 +189,8 @@ const WEEK = [MONDAY, { today: TODAY, zone: 'Europe/Paris' }];
 
 test.each([
   ['day', () => readDayTasks(TODAY)],
-  ['streak', () => readOtherDays(TODAY, { today: TODAY })],
+  ['streak', () => readStreakBefore(TODAY)],
+  ['week strip', () => readOtherDays(TODAY, { today: TODAY })],
   ['agenda', () => readAgenda(...WEEK)],
   ['tick', () => toggleTask(occurrenceId)],
   ['upcoming', () => readUpcoming({ search: '', today: TODAY, tickedIds: [] }, 30)],

@@ -10,6 +10,7 @@ import {
 } from '../../src/services/tasks/moving';
 import { selectTasks } from '../../src/services/tasks/range';
 import { readTask } from '../../src/services/tasks/saving';
+import { readStreakBefore } from '../../src/services/tasks/streak';
 import { toggleTask } from '../../src/services/tasks/ticking';
 import { undoLastStep } from '../../src/services/undo';
 import { read } from '../../src/store/database';
@@ -126,7 +127,7 @@ test('tasks, series, edits of both kinds, skips, moves and jumps of the clock ma
         DAYS.flatMap(model.on).map(describeTask).sort(),
       );
       expect(day.tasks.map(({ position }) => position)).toEqual(model.on(today).map(({ order }) => order));
-      expect([day.leftoverCount, summarizeDay(day).streak]).toEqual([
+      expect([day.leftoverCount, summarizeDay(day, await readStreakBefore(today)).streak]).toEqual([
         model.leftovers().length,
         model.streak(),
       ]);

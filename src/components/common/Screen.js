@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLocale from '../../hooks/useLocale';
 import IconButton from './IconButton';
+import steadyFrame from './steadyFrame';
 import Text from './Text';
 
 function TabHeader({ title, actions }) {
@@ -36,7 +37,7 @@ function InnerHeader({ title }) {
 }
 
 /** The frame of every screen. One without a `title` has no header. A tab's `actions` go before Settings. */
-export default function Screen({ title, isTab = false, actions, children }) {
+function Screen({ title, isTab = false, actions, children }) {
   const insets = useSafeAreaInsets();
   const Header = isTab ? TabHeader : InnerHeader;
   return (
@@ -50,3 +51,5 @@ export default function Screen({ title, isTab = false, actions, children }) {
     </View>
   );
 }
+
+export default steadyFrame(Screen);

@@ -47,6 +47,7 @@ function TaskRow({
   const marks = useTaskMarks(task);
   const isLate = useMoment(({ today, time }) => !isAway && !task.done && isPastDue(task, today, time));
 
+  const { id, seriesId } = task;
   const time = task.time && format.time(task.time);
   const status = (isLate && 'late') || (isNext && 'next');
   const label = [task.title, time, ...marks.map((mark) => mark.label), status && t(`tasks.${status}`)];
@@ -54,8 +55,8 @@ function TaskRow({
 
   return (
     <SwipeToDelete
-      icon={task.seriesId ? 'play-skip-forward-outline' : 'trash-outline'}
-      onDelete={() => takeOffDay(task)}
+      icon={seriesId ? 'play-skip-forward-outline' : 'trash-outline'}
+      onDelete={() => takeOffDay({ id, seriesId })}
     >
       <View className={`flex-row items-center ${isHighlighted ? 'bg-accent-tint' : 'bg-surface'}`}>
         <CheckRow

@@ -8,7 +8,7 @@ import askScope from '../common/askScope';
 // A phone that cannot vibrate has still saved the tick, so this is only logged.
 const vibrate = () => impactAsync(ImpactFeedbackStyle.Light).catch(console.error);
 
-export const toggle = (task) => attempt(toggleTask(task.id).then(vibrate));
+export const toggle = (task) => attempt(toggleTask(task.id, task.date).then(vibrate));
 
 export const move = (task, day) => attempt(moveTask(task.id, day));
 

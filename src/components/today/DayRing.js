@@ -1,5 +1,4 @@
 import useColors from '../../hooks/useColors';
-import useEasedNumber from '../../hooks/useEasedNumber';
 import useLocale from '../../hooks/useLocale';
 import { dayPercent } from '../../utils/rules/tasks';
 import Progress from '../common/Progress';
@@ -10,13 +9,9 @@ import Text from '../common/Text';
 export const describeCount = (progress, t) =>
   t(progress.total === 0 ? 'tasks.nothingToDo' : 'tasks.doneOf', progress);
 
-function EasedRing({ percent, ...props }) {
-  const { glow, veil } = useColors();
-  return <Ring percent={useEasedNumber(percent)} color={glow} trackColor={veil} {...props} />;
-}
-
 export default function DayRing({ progress, isCelebrating, isSmall = false, ...props }) {
   const { t } = useLocale();
+  const { glow, veil } = useColors();
   const percent = dayPercent(progress);
   const percentText = t('common.percent', { percent });
   const size = isSmall ? 26 : 68;
@@ -27,13 +22,13 @@ export default function DayRing({ progress, isCelebrating, isSmall = false, ...p
       valueText={`${percentText}, ${describeCount(progress, t)}`}
       {...props}
     >
-      <EasedRing percent={percent} size={size} thickness={isSmall ? 4 : 7}>
+      <Ring isEased color={glow} trackColor={veil} percent={percent} size={size} thickness={isSmall ? 4 : 7}>
         {!isSmall && (
           <Text variant="item" tone="white" maxFontSizeMultiplier={1.1}>
             {percentText}
           </Text>
         )}
-      </EasedRing>
+      </Ring>
       {isCelebrating && <Sparks reach={size / 2 + 20} />}
     </Progress>
   );

@@ -7,6 +7,7 @@ import useZone from '../../hooks/useZone';
 import { readAgenda } from '../../services/agenda';
 import { openForm } from '../../services/navigation';
 import { readDayTasks, readDoneOnArrival, readOtherDays } from '../../services/tasks/days';
+import { readStreakBefore } from '../../services/tasks/streak';
 import { readMoment } from '../../store/moment';
 import { addDays } from '../../utils/days';
 import { capitalize } from '../../utils/text';
@@ -26,6 +27,8 @@ export default function TodayScreen() {
   const [day, chooseDay] = useChosenDay();
   const today = useToday();
   const result = useLiveQuery(QUERIES, day, { today, zone: useZone() });
+  // Its cost grows with its length, so it is read last, and not again for another day or for today's ticks.
+  const streakBefore = useLiveQuery(readStreakBefore, today).data;
   const dayInView = result.data?.day ?? day;
 
   function reveal(saved) {
@@ -52,7 +55,15 @@ export default function TodayScreen() {
   return (
     <Screen isTab title={capitalize(format.relativeDay(today, dayInView))} actions={actions}>
       <Loaded result={result}>
-        {(contents) => <WholeDay contents={contents} onStep={step} onChoose={chooseDay} onAdd={addTask} />}
+        {(contents) => (
+          <WholeDay
+            contents={contents}
+            streakBefore={streakBefore}
+            onStep={step}
+            onChoose={chooseDay}
+            onAdd={addTask}
+          />
+        )}
       </Loaded>
       <AddButton label={t('tasks.add')} onPress={addTask} />
     </Screen>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { useMoment } from '../../store/moment';
@@ -6,7 +6,7 @@ import { summarizeDay } from '../../utils/rules/tasks';
 import { arrangeDay } from '../../utils/rules/wholeDay';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
-import GroupedList, { toItems } from '../common/GroupedList';
+import GroupedList, { SCREENFUL, toItems } from '../common/GroupedList';
 import TaskRow from '../tasks/TaskRow';
 import AgendaRow from './AgendaRow';
 import DayHead from './DayHead';
@@ -18,19 +18,21 @@ import useRevealedTask from './useRevealedTask';
 // By here the head's first line, where the celebration is written, starts to leave the screen.
 const HEAD_LEAVES_AT = 20;
 
-/** Everything here is drawn from one set of replies, so a date, its rows and its figures always belong together. */
-export default function WholeDay({ contents, onStep, onChoose, onAdd }) {
+/** The day is drawn from one set of replies, so a date, its rows and its figures always belong together. */
+export default function WholeDay({ contents, streakBefore, onStep, onChoose, onAdd }) {
   const { t } = useLocale();
   const time = useMoment((moment) => moment.time);
   const [isScrolled, setIsScrolled] = useState(false);
 
-  const summary = summarizeDay(contents);
+  const summary = summarizeDay(contents, streakBefore);
   const isCelebrating = useCelebration(summary.progress);
   const { sections, nextId } = arrangeDay(contents, { today: contents.today, time });
   const items = toItems(
     sections.map((section) => ({ ...section, title: t(`tasks.sections.${section.id}`) })),
   );
-  const { revealedId, hiddenCount, showAll, listProps } = useRevealedTask(items, contents.day);
+  // Another day's first paint does not wait for the rows that are out of sight.
+  const shown = useDeferredValue(contents.day) === contents.day ? items : items.slice(0, SCREENFUL);
+  const { revealedId, hiddenCount, showAll, listProps } = useRevealedTask(shown, contents.day);
 
   const renderRow = ({ id, kind, item }) =>
     kind === 'task' ? (

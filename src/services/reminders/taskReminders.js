@@ -60,8 +60,8 @@ export const taskReminders = {
 
   buttons: {
     async done(db, { itemId }, moment) {
-      const found = await selectWithSeries(db, itemId, moment.today);
-      if (found.task?.done === false) await flipDone(db, found, moment);
+      const { task } = await selectWithSeries(db, itemId);
+      if (task?.done === false) await flipDone(db, itemId, moment);
     },
 
     async snooze(db, reminder, { now }) {

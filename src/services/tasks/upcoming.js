@@ -50,13 +50,13 @@ const selectPast = (db, { words, from, limit }) =>
   db.all(
     `SELECT * FROM (
        SELECT * FROM (
-         SELECT ${ROW_COLUMNS} FROM tasks WHERE date < ?2 AND seriesId IS NULL AND ${MATCHES}
+         SELECT ${ROW_COLUMNS} FROM tasks INDEXED BY singleTasks WHERE date < ?2 AND seriesId IS NULL AND ${MATCHES}
          ORDER BY date DESC, ${ORDER_IN_DAY} LIMIT ?3
        )
        UNION ALL
        SELECT ${ROW_COLUMNS} FROM tasks WHERE id IN (
-         SELECT max(id) FROM tasks NOT INDEXED WHERE seriesId IS NOT NULL AND date < ?2 AND ${MATCHES}
-         GROUP BY seriesId, searchText
+         SELECT seriesId || '@' || max(date) FROM tasks INDEXED BY occurrences
+         WHERE seriesId IS NOT NULL AND date < ?2 AND ${MATCHES} GROUP BY seriesId, searchText
        )
      ) ORDER BY date DESC, ${ORDER_IN_DAY} LIMIT ?3`,
     words,

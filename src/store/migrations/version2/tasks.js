@@ -24,7 +24,8 @@ const TASKS = `
 const INDEXES_AND_SERIES = `
 CREATE INDEX tasksByDay ON tasks (date, done);
 CREATE INDEX openTasks ON tasks (date) WHERE done = 0 AND seriesId IS NULL;
-CREATE INDEX occurrences ON tasks (seriesId, date) WHERE seriesId IS NOT NULL;
+CREATE INDEX singleTasks ON tasks (date, searchText) WHERE seriesId IS NULL;
+CREATE INDEX occurrences ON tasks (seriesId, date, searchText) WHERE seriesId IS NOT NULL;
 CREATE INDEX openOccurrences ON tasks (date) WHERE done = 0 AND seriesId IS NOT NULL;
 CREATE INDEX tasksToRemind ON tasks (date) WHERE done = 0 AND reminderMin IS NOT NULL;
 CREATE INDEX tasksToWarn ON tasks (date(date, -reminderMin || ' minutes')) WHERE done = 0 AND reminderMin >= 1440;
