@@ -68,7 +68,7 @@ describe('onboarding', () => {
       calendarSync: 0,
     });
     expect([tray.permission.promptCount, agenda.permission.promptCount]).toEqual([1, 0]);
-    expect(await AsyncStorage.getAllKeys()).toEqual(['language', 'onboarded']);
+    expect(await AsyncStorage.multiGet(['language', 'onboarded'])).toEqual([['language', 'en'], ['onboarded', 'true']]);
   });
 
   test('refusing both permissions still leads to Today', async () => {
@@ -189,6 +189,12 @@ test('a database of release 1.0.0 opens, and works on after the root is mounted 
   await travelTo('2027-01-06T10:01+01:00');
   expect(dayPercent()).toBe(67);
   expect(tray.rung).toMatchObject([{ title: 'New' }]);
+});
+
+test('the language that release 1.0.0 stored is kept', async () => {
+  await AsyncStorage.setItem('language', 'fr');
+  await launch();
+  expect(get('tab', 'Aujourd’hui')).toBeSelected();
 });
 
 test('a pushed screen goes back by a swipe from its edge only', async () => {

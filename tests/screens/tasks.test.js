@@ -79,7 +79,7 @@ describe('the list', () => {
 
   test('a failed tick shows an error and leaves the screen as it was', async () => {
     await launchWith(['A']);
-    disk.failWhen((sql) => sql === 'COMMIT');
+    disk.failWhen((sql) => sql.startsWith('UPDATE tasks'));
     await tick('A');
     expect(screen.getByText(/Couldn’t save/)).toBeVisible();
     expect(get('checkbox', 'A')).not.toBeChecked();

@@ -3,7 +3,7 @@ import { readDashboard } from '../../src/services/dashboard';
 import { deleteRecipe } from '../../src/services/recipes';
 import { toggleSessionDone } from '../../src/services/sessions';
 import { deleteWorkout } from '../../src/services/workouts';
-import { markOnboarded } from '../../src/store/preferences';
+import { storePreferences } from '../../src/store/preferences';
 import { addDays } from '../../src/utils/days';
 import { disk } from '../fakes/sqlite';
 import { step } from '../support/arbitraries';
@@ -53,7 +53,7 @@ test('no later edit or deletion of a recipe, a workout or the target changes a p
       };
 
       await reinstall();
-      await Promise.all([openDatabase(), markOnboarded()]);
+      await Promise.all([openDatabase(), storePreferences({ onboarded: true })]);
       let past = [];
       for (const next of steps) {
         jest.setSystemTime(new Date(`${today}T09:00Z`));
