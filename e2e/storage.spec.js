@@ -89,3 +89,10 @@ test.describe('when storage fails', () => {
     expect(await readStoredText(page)).not.toContain('Call the dentist');
   });
 });
+
+test('an event that was on a phone can be changed here', async ({ app }) => {
+  await app.openFull('/calendar');
+  await app.press('Trip, Saturday');
+  await app.submit({ Title: 'Hike' });
+  await expect(app.get('button', 'Hike, Sunday')).toHaveAccessibleName('Hike, Sunday, all day');
+});

@@ -3,12 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCalendars, getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { isLanguage, localeFor } from '../i18n';
+import { pick } from '../utils/records';
 
 const DEFAULTS = {
   language: null,
   onboarded: false,
   // The file in use, and the one that it replaced: { name, language, canReturn, wasRestored }.
   databases: { live: 'planner.db', kept: null },
+  // The phone whose calendar was read last.
+  phoneName: null,
   // `copies` are the automatic ones in `folder`, oldest first: [{ uri, day, rowCount }].
   backups: { lastAt: null, folder: null, copies: [], firstUseDay: null, wasSuggested: false },
 };
@@ -42,9 +45,19 @@ export async function loadPreferences() {
   show(Object.fromEntries(stored.map(([key, text]) => [key, decode(key, text) ?? DEFAULTS[key]])));
 }
 
+const store = async (values) =>
+  AsyncStorage.multiSet(Object.entries(values).map(([key, value]) => [key, encode(key, value)]));
+
 /** Stores any number of preferences in one step. */
 export async function storePreferences(values) {
-  await AsyncStorage.multiSet(Object.entries(values).map(([key, value]) => [key, encode(key, value)]));
+  try {
+    await store(values);
+  } catch (error) {
+    // iOS keeps in memory what it failed to write, and would write it out with the next value.
+    const before = { ...usePreferences.getState(), language: currentLocale().language };
+    await store(pick(before, Object.keys(values)));
+    throw error;
+  }
   show(values);
 }
 

@@ -5,6 +5,7 @@ import { createPermission } from './permission';
 import { phone } from './phone';
 
 const IS_ANDROID = Platform.OS === 'android';
+const CONSTANTS = Platform.constants;
 const UNITS = { daily: 'days', weekly: 'weeks', monthly: 'months', yearly: 'years' };
 
 export const EntityTypes = { EVENT: 'event', REMINDER: 'reminder' };
@@ -17,6 +18,11 @@ export const agenda = {
   reset() {
     agenda.permission.reset();
     agenda.events = new Map();
+    agenda.model = 'Pixel 8';
+    if (IS_ANDROID)
+      jest
+        .spyOn(Platform, 'constants', 'get')
+        .mockImplementation(() => ({ ...CONSTANTS, Model: agenda.model }));
     agenda.failing = [];
     agenda.stalling = [];
     agenda.calendars = [
@@ -66,6 +72,7 @@ async function guard(name) {
 }
 
 function existing(id) {
+  if (IS_ANDROID && Number.isNaN(Number(id))) throw new Error('NumberFormatException');
   if (agenda.events.has(id)) return agenda.events.get(id);
   const code = IS_ANDROID ? 'E_EVENT_NOT_FOUND' : 'ERR_EVENT_NOT_FOUND';
   throw Object.assign(new Error(`Event with id ${id} could not be found`), { code });

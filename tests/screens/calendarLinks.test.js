@@ -87,3 +87,16 @@ test('an event that is renamed and moved at once is followed by its id on iOS, a
     Platform.select({ ios: ['Band'], android: ['Choir', 'Band'] }),
   );
 });
+
+testOnAndroid('an event that a transfer to a new phone left behind is kept', async () => {
+  takeOffPhone();
+  agenda.model = 'Pixel 11';
+  await resume();
+  expect(eventNames()).toEqual([CHOIR]);
+});
+
+testOnAndroid('an event with an iPhone’s id is linked to its own', async () => {
+  disk.exec("UPDATE events SET deviceEventId = '5F0C-1'");
+  await resume();
+  expect(disk.contents().events).toMatchObject([{ deviceEventId: agenda.all()[0].id }]);
+});

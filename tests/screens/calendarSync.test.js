@@ -317,6 +317,26 @@ describe('an event that the app wrote to the phone', () => {
     expect(logged.take()).toMatch(/phoneWrite[^]*phoneDenied/);
   });
 
+  test('cannot start a series at a time that the clock skips', async () => {
+    await press('Add event');
+    type('Title', 'Feed');
+    await pick('Start date', '2027-03-28');
+    await pick('Start time', '02:30');
+    for (const choice of ['Daily', 'Home']) await choose(choice);
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(/clock skips this time/);
+  });
+
+  test('opens on its own week when an occurrence was moved a day earlier there', async () => {
+    await addChoir('Home', 'Weekly');
+    const moved = { startDate: '2027-01-12T10:00:00.000Z', endDate: '2027-01-12T11:00:00.000Z' };
+    agenda.add({ title: 'Choir', originalId: agenda.all()[0].id, ...moved });
+    await changeOnPhone({ skipped: ['2027-01-13T10:00:00.000Z'] });
+    await press('Next week');
+    await press('Choir, Tuesday');
+    expect(query('button', 'Start date, Wed, Jan 13')).toBeVisible();
+  });
+
   test('keeps a place-based alarm through an edit', async () => {
     const place = { title: 'Church', proximity: 'enter', coord: { latitude: 48.85, longitude: 2.35 } };
     await addChoir('Home');

@@ -91,3 +91,14 @@ test('all data is deleted on a disk that takes no write', async () => {
   await press('Retry');
   expect(screen.getByText('Step 1 of 3')).toBeVisible();
 });
+
+test('what an earlier restore kept can take the place of a damaged file', async () => {
+  await launch({ url: '/settings' });
+  await restoreFrom(backup);
+  cutLastPage();
+  await restart();
+  expect(logged.take()).toMatch('malformed');
+  await press('Take back the last restore');
+  await press('Restore');
+  expect(get('checkbox', 'Precious')).toBeVisible();
+});

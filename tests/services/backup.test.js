@@ -168,6 +168,11 @@ describe('a backup of a full app', () => {
     expect([disk.contents(), disk.fileNames()]).toEqual([before, ['planner.db']]);
   });
 
+  test('takes this phone’s zone for one that it knows by another name', async () => {
+    await restoreText(text.replaceAll('Europe/Paris', 'Europe/Lutetia'));
+    expect(ownData()).toEqual(saved);
+  });
+
   test('is refused unread when it is over 200 MB', async () => {
     shelf.reportedSize = 200_000_001;
     await expect(restoreText(null)).rejects.toMatchObject({ reason: 'tooLarge' });
@@ -186,7 +191,9 @@ describe('a backup of a full app', () => {
       expect([ownData(), currentLocale().language, disk.fileNames().length]).toEqual([before, 'en', 2]);
     }
 
-    AsyncStorage.multiSet.mockImplementationOnce(() => {
+    AsyncStorage.multiSet.mockImplementationOnce(async (pairs) => {
+      // As on iOS, which keeps in memory what it fails to write.
+      await AsyncStorage.multiSet(pairs);
       disk.log.push('the last step');
       throw new Error('disk is full');
     });

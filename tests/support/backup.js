@@ -18,6 +18,9 @@ export async function restoreText(text) {
 export function ownData() {
   const { reminderLog, ...tables } = disk.contents();
   return Object.fromEntries(
-    Object.entries(tables).map(([name, rows]) => [name, rows.map(({ notifId, seenOnPhone, ...row }) => row)]),
+    Object.entries(tables).map(([name, rows]) => [
+      name,
+      rows.map(({ notifId, seenOnPhone, hasPhoneAlarm, ...row }) => row),
+    ]),
   );
 }

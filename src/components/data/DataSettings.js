@@ -1,6 +1,5 @@
 import useLocale from '../../hooks/useLocale';
 import { switchDailyCopies } from '../../services/backup/automatic';
-import { returnToKept } from '../../services/backup/restoring';
 import { BackupFiles } from '../../services/device/backupFiles';
 import { attempt } from '../../services/failures';
 import { useMoment } from '../../store/moment';
@@ -11,28 +10,16 @@ import Section from '../common/Section';
 import Text from '../common/Text';
 import { describeInstant } from '../reminders/describe';
 import { FolderGoneNotice } from './BackupNotices';
-import confirmStep from './confirmStep';
 import DeleteAllButton from './DeleteAllButton';
 import RestoreButton from './RestoreButton';
 import saveAndTell from './saveAndTell';
-
-function TakeBackButton({ wasRestored }) {
-  const { t } = useLocale();
-  const [step, icon] = wasRestored ? ['redo', 'arrow-redo-outline'] : ['takeBack', 'arrow-undo-outline'];
-
-  async function takeBack() {
-    if (await confirmStep(step, icon)) await attempt(returnToKept(), 'failures.restore');
-  }
-
-  return <Button kind="soft" icon={icon} title={t(`backup.${step}`)} onPress={takeBack} />;
-}
+import TakeBackButton from './TakeBackButton';
 
 export default function DataSettings() {
   const locale = useLocale();
   const { t } = locale;
   const moment = useMoment();
   const { lastAt, folder } = usePreferences(({ backups }) => backups);
-  const kept = usePreferences(({ databases }) => databases.kept);
 
   return (
     <Section title={t('settings.data.title')}>
@@ -53,7 +40,7 @@ export default function DataSettings() {
       )}
       <FolderGoneNotice />
       <RestoreButton />
-      {kept?.canReturn && <TakeBackButton {...kept} />}
+      <TakeBackButton />
       <DeleteAllButton />
     </Section>
   );

@@ -7,6 +7,7 @@ import Button from '../common/Button';
 import confirmStep from './confirmStep';
 import DeleteAllButton from './DeleteAllButton';
 import RestoreButton from './RestoreButton';
+import TakeBackButton from './TakeBackButton';
 
 const ICON = 'refresh-outline';
 
@@ -22,6 +23,7 @@ export default function WaysOut() {
   return (
     <View className="gap-2 px-4 pb-4">
       <RestoreButton />
+      <TakeBackButton />
       <Button
         kind="soft"
         icon={ICON}

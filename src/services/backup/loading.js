@@ -1,12 +1,14 @@
 // Builds a database from a backup. The schema's own constraints check every row.
 import { migrate } from '../../store/migrate';
 import { MIGRATIONS } from '../../store/migrations';
+import { readZone } from '../../utils/clock';
 import { pick } from '../../utils/records';
 import { isZone } from '../../utils/zones';
 import { RefusedFileError } from './format';
 import { DEVICE_TABLES, selectSavedColumns } from './tables';
 
 const BATCH_ROWS = 2000;
+const ZONE_NAME = /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/[\w/-]+$/;
 
 const broken = (part, cause) => new RefusedFileError('broken', part, cause);
 
@@ -33,6 +35,15 @@ async function loadTable(db, table, rows) {
   }
 }
 
+/** An older phone may know a zone only by its former name, and is most likely in it. */
+async function replaceUnknownZones(db) {
+  for (const { timeZone } of await db.all('SELECT DISTINCT timeZone FROM events')) {
+    if (isZone(timeZone)) continue;
+    if (!ZONE_NAME.test(timeZone)) throw broken('events');
+    await db.run('UPDATE events SET timeZone = ? WHERE timeZone = ?', readZone(), timeZone);
+  }
+}
+
 async function loadTables(db, tables) {
   const inSchema = await db.all("SELECT name FROM sqlite_schema WHERE type = 'table'");
   const names = inSchema.map(({ name }) => name).filter((name) => !DEVICE_TABLES.includes(name));
@@ -42,7 +53,7 @@ async function loadTables(db, tables) {
   const orphan = await db.first('PRAGMA foreign_key_check');
   if (orphan) throw broken(orphan.table);
   if (tables.profile.length === 0) throw broken('profile');
-  if (!tables.events.every(({ timeZone }) => isZone(timeZone))) throw broken('events');
+  await replaceUnknownZones(db);
 }
 
 /** Fills the empty `db` at the backup's own version, then brings it up to date. */

@@ -24,7 +24,7 @@ export const SAVED_TABLES = [
 
 export const DEVICE_TABLES = ['reminderLog'];
 
-const DEVICE_COLUMNS = ['notifId', 'seenOnPhone'];
+const DEVICE_COLUMNS = ['notifId', 'seenOnPhone', 'hasPhoneAlarm'];
 
 // What the person is told of a backup's contents.
 const HOLDINGS = {

@@ -1,5 +1,6 @@
 // Finds the phone's side of the events that the app wrote there, and keeps the app's copies in line.
 import { read, write } from '../../store/database';
+import { storePreferences, usePreferences } from '../../store/preferences';
 import { DAY_MS } from '../../utils/days';
 import { agreeOn, groupRows } from '../../utils/records';
 import { adrift, followPhone, isOwnEvent, looksTheSame } from '../../utils/rules/phoneCopy';
@@ -47,8 +48,17 @@ const store = (before, after) =>
     }
   });
 
+/** A direct transfer to a new phone brings the database as it was. */
+async function noticeNewPhone() {
+  const [known, phoneName] = [usePreferences.getState().phoneName, DeviceCalendar.phoneName()];
+  if (known === phoneName) return;
+  if (known !== null) await write([], (db) => db.run('UPDATE events SET seenOnPhone = 0'));
+  await storePreferences({ phoneName });
+}
+
 /** A copy goes only when an event that this phone had has left a calendar that it still has. */
 export async function followOwnEvents({ calendars, events, firstDay }) {
+  await noticeNewPhone();
   const listedById = groupRows(events, 'id');
   const copies = await read((db) =>
     db.all(

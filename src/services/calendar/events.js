@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { defineQuery, write } from '../../store/database';
 import { readZone } from '../../utils/clock';
 import { isDay } from '../../utils/days';
+import { IS_BROWSER } from '../../utils/platform';
 import { editsOf } from '../../utils/rules/eventDraft';
 import {
   asOpened,
@@ -36,7 +37,9 @@ export const readEvent = defineQuery([], async (db, key) => {
   return target ? asOpened(series, target) : null;
 });
 
-const touchesPhone = ({ before, after }) => Boolean(before?.deviceEventId ?? after?.deviceCalendarId);
+// A backup can bring linked events to a browser, which has no phone to tell.
+const touchesPhone = ({ before, after }) =>
+  !IS_BROWSER && Boolean(before?.deviceEventId ?? after?.deviceCalendarId);
 
 /** Stores what `change(series, target)` makes of the series of `opened`. It waits for the phone only if it must. */
 async function changeSeries(opened, change) {

@@ -3,6 +3,7 @@ import { read, write } from '../../store/database';
 import { agreeOn } from '../../utils/records';
 import { TIMES } from '../../utils/rules/eventTimes';
 import { linkedTo } from '../../utils/rules/phoneCopy';
+import { clockAt } from '../../utils/zones';
 import { applyChangeSets, undoChangeSets } from '../changeSets';
 import { DeviceCalendar } from '../device/deviceCalendar';
 import { ExplainedError, InvalidDraftError } from '../failures';
@@ -26,7 +27,13 @@ function checkSchedule({ before, after }) {
   if ([before?.recurrence, after.recurrence].includes('custom')) {
     throw new ExplainedError('failures.phoneRule');
   }
-  if (after.deviceCalendarId && !DeviceCalendar.canHold(after)) {
+  if (!after.deviceCalendarId) return;
+  const { allDay, recurrence, startsAt, startTime, timeZone } = after;
+  // The phone would repeat the time to which a skipped one moves.
+  if (recurrence !== 'none' && !allDay && clockAt(startsAt, timeZone).time !== startTime) {
+    throw new InvalidDraftError({ startTime: { key: 'skippedTime', causes: [...KIND, 'startDate'] } });
+  }
+  if (!DeviceCalendar.canHold(after)) {
     throw new InvalidDraftError({ deviceCalendarId: { key: 'phoneCannotHold', causes: KIND } });
   }
 }

@@ -1,5 +1,6 @@
 // The DeviceCalendar on phones. Its events have the shape that `fromPhoneEvent` gives them.
 import * as Calendar from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
 import { readZone } from '../../utils/clock';
 import { DAY_MS } from '../../utils/days';
 import { IS_ANDROID } from '../../utils/platform';
@@ -27,6 +28,8 @@ async function list() {
 
 /** Null only when the phone says that there is no such event; any other failure is thrown. */
 async function findRaw(id) {
+  // An iPhone's id, from a backup, fails to parse as a number.
+  if (IS_ANDROID && /\D/.test(id)) return null;
   try {
     return await Calendar.getEventAsync(id);
   } catch (error) {
@@ -51,6 +54,8 @@ async function remove(id) {
 }
 
 export const DeviceCalendar = {
+  /** Tells one Android phone from the next, whose ids name other events. */
+  phoneName: () => (IS_ANDROID ? Platform.constants.Model : 'iPhone'),
   permission,
   list,
   remove,

@@ -1,11 +1,12 @@
 // Changes to a series of events: { events, skipped }. Its `events` share a `seriesId`: the stretches that
 // "This and later ones" has cut it into, and the single events that "Only this one" has taken out.
 // A change is aimed at a target, { event, day }: one of those events, and the day of one of its occurrences.
-import { addDays, LAST_DAY, laterOf } from '../days';
+import { addDays, dayGap, LAST_DAY, laterOf } from '../days';
+import { ascending } from '../records';
 import { timesOn } from './eventTimes';
 import { occurrenceId } from './occurrences';
 import { hasOwnRule, ruleOf } from './recurrence';
-import { latestRepeat } from './repeat';
+import { firstRepeats, latestRepeat } from './repeat';
 
 export const NO_SERIES = { events: [], skipped: [] };
 
@@ -19,8 +20,12 @@ export const newEvent = (id, { times, ...fields }) => ({
   notifId: null,
 });
 
-/** The phone may have moved an occurrence off its rule, so this takes the rule's latest day up to `day`. */
-export const targetOn = (day, event) => ({ event, day: latestRepeat(ruleOf(event), day) ?? event.startDay });
+/** The phone may have moved an occurrence off its rule, so this takes the rule's nearest day. */
+export function targetOn(day, event) {
+  const rule = ruleOf(event);
+  const around = [...firstRepeats(rule, 1, day), latestRepeat(rule, day) ?? event.startDay];
+  return { event, day: around.sort(ascending((near) => Math.abs(dayGap(day, near))))[0] };
+}
 
 const lastDayOf = ({ events }) =>
   events.filter(hasOwnRule).reduce((last, { until }) => laterOf(last, until), '');

@@ -18,6 +18,7 @@ export const syncWindow = (today) => ({
 export const linkedTo = (deviceEventId, event) => ({
   ...event,
   deviceEventId,
+  deviceCalendarId: deviceEventId && event.deviceCalendarId,
   followsPhone: deviceEventId !== null,
   seenOnPhone: deviceEventId !== null,
   hasPhoneAlarm: deviceEventId !== null && Boolean(event.hasPhoneAlarm),
@@ -27,7 +28,6 @@ export const linkedTo = (deviceEventId, event) => ({
 export const adrift = (copy) => ({
   ...linkedTo(null, copy),
   followsPhone: true,
-  deviceCalendarId: null,
   recurrence: copy.recurrence === 'custom' ? 'none' : copy.recurrence,
 });
 

@@ -43,6 +43,7 @@ export default {
     endsOvernight: 'The end must be after the start. To end on the next day, change the end date.',
     longerThanRepeat: 'A repeating event must end before it starts again. To end the series, set “Until”.',
     untilBeforeStart: 'The series can’t end before the start date.',
+    skippedTime: 'The clock skips this time on that day. Start the series on another day.',
   },
   failures: {
     phoneWrite: 'Your phone’s calendar refused the change. Nothing was changed.',

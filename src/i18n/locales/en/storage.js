@@ -31,7 +31,8 @@ export default {
       },
       afresh: {
         title: 'Start afresh?',
-        message: 'The app will start empty. Its present file is set aside on this device.',
+        message:
+          'The app will start empty. Its present file is set aside on this device, in place of what an earlier restore kept.',
         action: 'Start afresh',
       },
       takeBack: {

@@ -46,6 +46,7 @@ export default {
     longerThanRepeat:
       'Un événement répété doit finir avant de recommencer. Pour arrêter la série, réglez « Jusqu’au ».',
     untilBeforeStart: 'La série ne peut pas finir avant la date de début.',
+    skippedTime: 'Cette heure n’existe pas ce jour-là. Commencez la série un autre jour.',
   },
   failures: {
     phoneWrite: 'Le calendrier du téléphone a refusé la modification. Rien n’a changé.',

@@ -32,7 +32,8 @@ export default {
       },
       afresh: {
         title: 'Repartir de zéro ?',
-        message: 'L’app redémarrera vide. Son fichier actuel est mis de côté sur cet appareil.',
+        message:
+          'L’app redémarrera vide. Son fichier actuel est mis de côté sur cet appareil, à la place de ce qu’une restauration précédente avait gardé.',
         action: 'Repartir de zéro',
       },
       takeBack: {
