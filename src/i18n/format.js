@@ -63,6 +63,8 @@ export function createFormat({ tag, uses24HourClock, t }) {
     /** "today", "tomorrow" or "yesterday", if the day is one of them. */
     dayWord,
     relativeDay: (today, value) => dayWord(today, value) ?? dayFrom(today, value),
+    /** The same, as it reads inside a sentence. */
+    theDay: (today, value) => dayWord(today, value) ?? t('days.the', { day: dayFrom(today, value) }),
     weekday: (value) => capitalize(day(value, 'weekday')),
     /** The name of a weekday, from 1 for Monday. */
     weekdayName: (weekday, style = 'weekday') => day(weekdayAfter(ANY_DAY, weekday), style),

@@ -108,7 +108,11 @@ test.each([
     'Tous les mois, le dernier lundi',
   ],
   [{ unit: 'year' }, 'Every year on 1 March', 'Tous les ans, le 1er mars'],
-  [{ unit: 'week', every: 2, afterDone: true }, '2 weeks after it is done', '2 semaines après l’avoir faite'],
+  [
+    { unit: 'week', every: 2, afterDone: true },
+    '2 weeks after it is done',
+    '2 semaines après la dernière fois',
+  ],
   [
     { unit: 'day', until: '2028-04-05' },
     'Every day, until 5 Apr 2028',

@@ -11,12 +11,13 @@ import {
   pick,
   press,
   resume,
+  saveFor,
   screen,
   settle,
   travelTo,
   type,
 } from '../support/app';
-import { eventNames, eventsInWeekOf, launchWithEvent, saveFor } from '../support/calendar';
+import { eventNames, eventsInWeekOf, launchWithEvent } from '../support/calendar';
 import { openDatabase, storeEvent } from '../support/records';
 
 describe('the form', () => {

@@ -13,6 +13,7 @@ import {
   press,
   query,
   resume,
+  saveFor,
   screen,
   settle,
   type,
@@ -24,7 +25,6 @@ import {
   eventNames,
   eventsInWeekOf,
   launchSynced,
-  saveFor,
 } from '../support/calendar';
 import { logged } from '../support/logged';
 import { storeTask } from '../support/records';

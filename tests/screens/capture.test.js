@@ -105,3 +105,12 @@ describe('a pasted list', () => {
     expect(stored()).toEqual([]);
   });
 });
+
+test('emptying a title that was kept as text reads the next one', async () => {
+  await launch({ url: '/task/form' });
+  type('Title', 'Call tomorrow');
+  await press('Keep as text');
+  type('Title', '');
+  type('Title', 'Bread\nDentist tomorrow 2pm');
+  expect(screen.getByText('Bread · Dentist (Tomorrow at 14:00)')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { tray } from '../fakes/expoNotifications';
-import { choose, get, launch, pick, press, query, screen, type } from '../support/app';
-import { eventNames, eventsInWeekOf, launchWithEvent, saveFor } from '../support/calendar';
+import { choose, get, launch, pick, press, query, saveFor, screen, type } from '../support/app';
+import { eventNames, eventsInWeekOf, launchWithEvent } from '../support/calendar';
 
 const NIGHT = { startTime: '22:00', endTime: '06:00', recurrence: 'weekly' };
 

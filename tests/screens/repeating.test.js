@@ -13,6 +13,7 @@ import {
   press,
   query,
   quit,
+  saveFor,
   screen,
   tick,
   travelTo,
@@ -40,6 +41,12 @@ async function upcomingDays() {
   const days = screen.getAllByRole('heading').map(({ props }) => props.children);
   await press('Back');
   return days.slice(1);
+}
+
+async function edit(title, scope, change) {
+  await chooseOption(title, 'Edit');
+  await change();
+  await saveFor(scope);
 }
 
 describe('the Repeat sheet', () => {
@@ -195,6 +202,39 @@ describe('editing', () => {
     expect(get('checkbox', 'A, 09:00')).toBeChecked();
   });
 
+  test('a one-off time stays one when later ones are renamed, and spreads only when that is all the save does', async () => {
+    await launchWith([['A', { ...DAILY, time: '09:00' }]]);
+    await edit('A', 'Only this one', () => pick('Time', '15:00'));
+    await edit('A', 'This and later ones', () => type('Title', 'B'));
+    expect(await rowsOn('01-07')).toEqual(['B, 09:00, repeats']);
+    await press('Go to today');
+    await edit('B', 'This and later ones', () => {});
+    expect(await rowsOn('01-07')).toEqual(['B, 15:00, repeats']);
+  });
+
+  test('every Thursday becomes every Friday with its date', async () => {
+    await launchWith([['A', { repeat: { unit: 'week', weekdays: '4' } }]], { url: '/?date=2027-01-07' });
+    await edit('A', 'This and later ones', () => pick('Date', '2027-01-08'));
+    expect(await countsOn('01-07', '01-08', '01-14', '01-15')).toEqual([0, 1, 0, 1]);
+  });
+
+  test('a new rhythm keeps later skips and notes', async () => {
+    await launchWith([['A', { repeat: { unit: 'week' } }]], { url: '/?date=2027-01-13' });
+    await edit('A', 'Only this one', () => type('Note', 'Glass too'));
+    await rowsOn('01-20');
+    await chooseOption('A', 'Skip');
+    await press('Go to today');
+    await edit('A', 'This and later ones', async () => {
+      await press('Repeat');
+      await tick('Monday');
+      await press('Done');
+    });
+    expect([await rowsOn('01-13'), await countsOn('01-18', '01-20')]).toEqual([
+      ['A, repeats, has a note'],
+      [1, 0],
+    ]);
+  });
+
   test('renaming a monthly task from February keeps the 31st', async () => {
     await launchWith([['A', { date: '2027-01-31', repeat: { unit: 'month' } }]], {
       url: '/?date=2027-02-28',
@@ -233,6 +273,21 @@ describe('options', () => {
     await press('Undo');
     expect(titles()).toEqual(['A']);
     expect(get('button', 'Wednesday, January 6, 1 of 1 done')).toBeVisible();
+  });
+
+  test('"Stop repeating" keeps a first occurrence that is still ahead', async () => {
+    await launchWith([['A', { ...DAILY, date: '2027-01-08' }]], { url: '/?date=2027-01-08' });
+    await chooseOption('A', 'Stop repeating');
+    expect(await countsOn('01-08', '01-09')).toEqual([1, 0]);
+  });
+
+  test('an occurrence that gives way to an edited one leaves it its note', async () => {
+    await launchWith([['A', DAILY]], { url: '/?date=2027-01-07' });
+    await edit('A', 'Only this one', () => pick('Time', '15:00'));
+    await press('Go to today');
+    await edit('A', 'Only this one', () => type('Note', 'With food'));
+    await chooseOption('A', 'Move to tomorrow');
+    expect(await rowsOn('01-07')).toEqual([expect.stringMatching(/^A, 15:00.*has a note/)]);
   });
 
   test('Delete can take this one and the later ones', async () => {

@@ -125,6 +125,11 @@ export async function chooseOption(title, option) {
   await press(option);
 }
 
+export async function saveFor(scope) {
+  await press('Save');
+  await press(scope);
+}
+
 export async function restoreFrom(text, answer = 'Restore') {
   shelf.offer(text);
   await press('Restore a backup');

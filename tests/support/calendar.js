@@ -32,11 +32,6 @@ export async function addChoir(...choices) {
   await press('Save');
 }
 
-export async function saveFor(scope) {
-  await press('Save');
-  await press(scope);
-}
-
 export async function changeOnPhone(fields) {
   Object.assign(agenda.all()[0], fields);
   await resume();

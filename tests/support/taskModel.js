@@ -27,7 +27,8 @@ export function createModel(today) {
     series.dueDays = series.dueDays.concat(
       DAYS.filter((day) => day >= start && dayGap(start, day) % series.every === 0),
     );
-    for (const day of series.dueDays) if (day >= start && !memberOn(series, day)) occur(series, day);
+    const isFree = (day) => day >= start && !memberOn(series, day) && !series.leftDays.includes(day);
+    for (const day of series.dueDays.filter(isFree)) occur(series, day);
   }
 
   function takeOff(task) {
@@ -84,8 +85,9 @@ export function createModel(today) {
   const actions = {
     add(_task, { title, date, time, repeat }) {
       const order = ++model.lastOrder;
-      if (repeat) unroll({ ...repeat, title, time, order, until: NEVER, dueDays: [], leftDays: [] }, date);
-      else model.tasks.push({ title, date, time, order, done: false, series: null });
+      if (repeat) {
+        unroll({ ...repeat, title, time, order, start: date, until: NEVER, dueDays: [], leftDays: [] }, date);
+      } else model.tasks.push({ title, date, time, order, done: false, series: null });
     },
     tick(task) {
       Object.assign(task, { done: !task.done, isTouched: true });
@@ -102,17 +104,20 @@ export function createModel(today) {
       }
     },
     changeRhythm({ series, date, time }, { title, every }) {
-      drop((task) => task.series === series && !task.done && task.date >= date);
-      const isPast = (day) => day < date;
-      Object.assign(series, { title, time, every, until: NEVER });
+      const isLater = (task) => task.series === series && !task.done && task.date >= date;
+      const isLeft = (day) => series.dueDays.includes(day) && dayGap(date, day) % every !== 0;
+      drop((task) => isLater(task) && (!task.isTouched || task.date === date || isLeft(task.date)));
+      for (const task of model.tasks.filter(isLater)) task.title = title;
+      Object.assign(series, { title, time, every, start: date, until: NEVER });
       Object.assign(series, {
-        dueDays: series.dueDays.filter(isPast),
-        leftDays: series.leftDays.filter(isPast),
+        dueDays: series.dueDays.filter((day) => day < date),
+        leftDays: series.leftDays.filter((day) => day !== date),
       });
       unroll(series, date);
     },
     stop({ series, date }) {
-      const end = [model.today, addDays(date, -1)].sort()[1];
+      const eve = [model.today, addDays(date, -1)].sort()[1];
+      const end = (series.afterDone ? series.start : series.dueDays[0]) <= eve ? eve : [eve, date].sort()[1];
       series.until = [series.until, end].sort()[0];
       series.dueDays = series.dueDays.filter((day) => day <= end);
       drop((task) => task.series === series && !task.done && task.date > end);

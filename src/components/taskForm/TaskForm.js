@@ -14,15 +14,16 @@ import NoteField from '../common/form/NoteField';
 import SwitchRow from '../common/form/SwitchRow';
 import RepeatRow from './RepeatRow';
 import TaskReminderField from './TaskReminderField';
-import TitleReading from './TitleReading';
+import TitleReading, { describeLine } from './TitleReading';
 import useTaskForm, { BLANK_TASK } from './useTaskForm';
 import WhenFields from './WhenFields';
 
 /** `opened` is null for a new task, which goes to `day` unless it says otherwise. */
 export default function TaskForm({ opened, day }) {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const today = useToday();
-  const { form, task, titles } = useTaskForm(opened, day);
+  const { form, task, titles, taskOfLine } = useTaskForm(opened, day);
   const fieldOf = (name) => ({ ...form.field(name), value: task[name] });
   const keepAsText = () => form.change({ readsTitle: false });
 
@@ -32,7 +33,7 @@ export default function TaskForm({ opened, day }) {
     form.startOver({ ...BLANK_TASK, ...(form.draft.date && { date: form.draft.date }) }, 'title');
     if (saved) {
       postToast({
-        message: t('tasks.added', { title: saved.title, day: format.relativeDay(today, saved.date) }),
+        message: t('tasks.added', { title: saved.title, day: format.theDay(today, saved.date) }),
       });
     }
   }
@@ -55,11 +56,13 @@ export default function TaskForm({ opened, day }) {
           autoFocus={!opened}
           onSubmit={save}
           {...form.field('title')}
+          onChange={(title) => form.change({ title, ...(title === '' && { readsTitle: !opened }) })}
         />
         <TitleReading task={task} onDecline={keepAsText} />
         {titles && (
           <ListOffer
             items={titles}
+            wordingOf={(line) => describeLine(taskOfLine(line), today, locale)}
             label={t('tasks.addMany', { number: titles.length })}
             onAccept={save}
             onDecline={keepAsText}

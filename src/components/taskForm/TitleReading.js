@@ -10,15 +10,20 @@ import Reading from '../common/form/Reading';
 function describeWhen({ date, time, repeat }, today, locale) {
   const { t, format } = locale;
   const withTime = (day) => (isTime(time) ? t('days.at', { day, time: format.time(time) }) : day);
-  const day = format.relativeDay(today, date);
-  if (!repeat) return capitalize(withTime(day));
+  if (!repeat) return capitalize(withTime(format.relativeDay(today, date)));
+  const day = format.theDay(today, date);
   return t('repeat.withStart', { rhythm: withTime(describeRhythm(ruleFrom(date, repeat), locale)), day });
 }
+
+const hasReading = (task) => task.wasRead && isDay(task.date);
+
+export const describeLine = (task, today, locale) =>
+  hasReading(task) ? `${task.title} (${describeWhen(task, today, locale)})` : task.title;
 
 /** Says what will be saved, when that is more than the title as it was typed. */
 export default function TitleReading({ task, onDecline }) {
   const locale = useLocale();
   const today = useToday();
-  if (!task.wasRead || !isDay(task.date)) return null;
+  if (!hasReading(task)) return null;
   return <Reading title={task.title} text={describeWhen(task, today, locale)} onDecline={onDecline} />;
 }

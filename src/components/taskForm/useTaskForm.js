@@ -31,12 +31,13 @@ export default function useTaskForm(opened, day) {
     return {
       task: completeDraft(titles ? { ...draft, readsTitle: false } : draft, context),
       titles,
+      taskOfLine: (title) => completeDraft({ ...draft, title }, context),
     };
   }
 
   function save(draft) {
-    const { task, titles } = outcomeOf(draft);
-    if (titles) return addTasks(titles, (title) => completeDraft({ ...draft, title }, context));
+    const { task, titles, taskOfLine } = outcomeOf(draft);
+    if (titles) return addTasks(titles, taskOfLine);
     return saveTask(task, opened, (scopes) => askScope('save', opened.title, scopes));
   }
 

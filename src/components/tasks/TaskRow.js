@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { useMoment } from '../../store/moment';
 import { openSheet } from '../../store/overlays';
@@ -52,6 +52,14 @@ function TaskRow({
   const status = (isLate && 'late') || (isNext && 'next');
   const label = [task.title, time, ...marks.map((mark) => mark.label), status && t(`tasks.${status}`)];
   const showOptions = () => openSheet(task.title, <TaskOptions task={task} isAway={isAway} />);
+  // Beside large text they would leave the title no room for one word.
+  const isTextLarge = PixelRatio.getFontScale() > 1.2;
+  const details = (
+    <View className="flex-row items-center gap-0.5">
+      <Marks marks={marks} />
+      {time && <RowTime text={time} status={status} />}
+    </View>
+  );
 
   return (
     <SwipeToDelete
@@ -65,14 +73,11 @@ function TaskRow({
           isChecked={task.done}
           onPress={() => onToggle(task)}
           onLongPress={showOptions}
-          trailing={
-            <View className="flex-row items-center gap-0.5">
-              <Marks marks={marks} />
-              {time && <RowTime text={time} status={status} />}
-            </View>
-          }
+          trailing={!isTextLarge && details}
           className="flex-1 self-stretch pl-3.5"
-        />
+        >
+          {isTextLarge && details}
+        </CheckRow>
         {onMoveToToday && (
           <IconButton
             icon="today-outline"

@@ -16,7 +16,7 @@ function DateLine({ day }) {
   const today = useToday();
   return (
     <View aria-hidden className="flex-row items-center gap-1">
-      <Text variant="label" tone="haze" numberOfLines={1} className="shrink">
+      <Text variant="label" tone="haze" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
         {capitalize(format.dayFrom(today, day))}
       </Text>
       <Icon name="chevron-down" size={12} tone="haze" />
@@ -43,7 +43,7 @@ function Streak({ count }) {
   return (
     <View className="flex-row items-center gap-1">
       {count > 0 && <Icon name="flame" size={12} tone="glow" />}
-      <Text variant="label" tone="haze" numberOfLines={1} className="shrink">
+      <Text variant="label" tone="haze" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
         {count > 0 ? t('tasks.streak', { count }) : '\u00a0'}
       </Text>
     </View>
@@ -61,7 +61,7 @@ export default function DayHead({ progress, week, streak, isCelebrating, isAway,
         <View className="ml-3 flex-1">
           <View aria-live="polite">
             {isCelebrating ? (
-              <Text variant="label" tone="glow" numberOfLines={1}>
+              <Text variant="label" tone="glow" numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {t('tasks.celebration')}
               </Text>
             ) : (

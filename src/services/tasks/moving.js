@@ -1,8 +1,8 @@
 // Moving, skipping, deleting and ending. Each can be undone, and does nothing to a task that is gone.
 import { readMoment } from '../../store/moment';
 import { currentLocale } from '../../store/preferences';
-import { addDays, earlierOf, laterOf } from '../../utils/days';
-import { endAfter, move, skip, vacate } from '../../utils/rules/series';
+import { addDays, earlierOf } from '../../utils/days';
+import { endAfter, move, skip, stop, vacate } from '../../utils/rules/series';
 import { withFields } from '../../utils/rules/tasks';
 import { edit } from '../changeSets';
 import { writeWithUndo } from '../undo';
@@ -13,7 +13,7 @@ import { TASKS } from './topics';
 
 const moveStep = (date) => ({
   message: 'tasks.moved',
-  values: { day: currentLocale().format.relativeDay(readMoment().today, date) },
+  values: { day: currentLocale().format.theDay(readMoment().today, date) },
 });
 
 async function planSingleMoves(db, tasks, date) {
@@ -64,9 +64,8 @@ export const skipOccurrence = seriesAction(
   (series, task, today) => seriesEdits(series, skip(series, task, today)),
 );
 
-/** Everything up to today stays. From an occurrence ahead, so does everything before that one. */
 export const stopRepeating = seriesAction({ message: 'tasks.stopped' }, (series, task, today) =>
-  endingEdits(series, endAfter(series, laterOf(today, addDays(task.date, -1)))),
+  endingEdits(series, stop(series, task, today)),
 );
 
 export const deleteFromOccurrence = seriesAction({ message: 'tasks.deletedOnward' }, (series, task) =>

@@ -1,5 +1,6 @@
 // A repeating task is a series of parts, each a repeat rule with the details of its occurrences.
 // An occurrence is worked out from its part until someone touches it, and from then on is stored as a task.
+import { addDays, MONDAY, mondayOf } from '../days';
 import { pick } from '../records';
 import { searchKey } from '../text';
 import { latestRepeat, repeatDays } from './repeat';
@@ -56,9 +57,12 @@ export const partOn = (date, parts) => parts.findLast(({ startDay }) => startDay
 /** The rule of a series as its occurrence on `date` sees it; null if nothing is left of the series. */
 export function ruleOn(date, parts) {
   if (parts.length === 0) return null;
-  return {
+  const rule = {
     ...pick(partOn(date, parts), [...RHYTHM, 'anchorDay']),
     startDay: date,
     until: parts.at(-1).until,
   };
+  if (rule.weekdays.length !== 1) return rule;
+  // A lone weekday is given as the anchor's own, so that it follows a new date.
+  return { ...rule, weekdays: '', anchorDay: addDays(mondayOf(rule.anchorDay), rule.weekdays - MONDAY) };
 }

@@ -2,8 +2,9 @@
 import { addDays, earlierOf, LAST_DAY, laterOf } from '../days';
 import { agreeOn, pick } from '../records';
 import { clockAt } from '../zones';
-import { DETAILS, latestDue, occurrenceOf, partOn, placedOn, withDetails } from './occurrences';
-import { onePeriodAfter } from './repeat';
+import { DETAILS, latestDue, occurrenceOf, partOn, placedOn, ruleOn, withDetails } from './occurrences';
+import { latestRepeat, onePeriodAfter } from './repeat';
+import { reminderFor } from './taskRings';
 
 const hasDay = (rows, day) => rows.some(({ date }) => date === day);
 const withoutDay = (rows, day) => rows.filter(({ date }) => date !== day);
@@ -61,10 +62,15 @@ export function skip(series, task, today) {
   return withOpening(vacated, openingAfter(vacated, laterOf(task.date, today)));
 }
 
-/** `moved` takes the place of an untouched occurrence on its new day, and gives way to a touched one. */
+const hasOwnNote = (series, { date, note }) => note !== '' && note !== partOn(date, series.parts)?.note;
+
+/** `moved` takes the place of an untouched occurrence on its new day. To a touched one it leaves its own note. */
 export function move(series, task, moved, today) {
-  if (holdsDay(series, moved.date)) return skip(series, task, today);
-  return store(vacate(series, task), placedOn(moved.date, moved));
+  const there = series.stored.find(({ date }) => date === moved.date);
+  if (!there) return store(vacate(series, task), placedOn(moved.date, moved));
+  const skipped = skip(series, task, today);
+  if (!hasOwnNote(series, task) || there.note === task.note) return skipped;
+  return store(skipped, withDetails(there, { note: `${there.note}\n${task.note}`.trim() }));
 }
 
 /** A last occurrence is always stored, so that finding a missed one never means reading the ended series. */
@@ -84,6 +90,13 @@ const cutAfter = (series, day) => ({
 
 export const endAfter = (series, day) => withLastStored(cutAfter(series, day));
 
+/** All up to today stays, or all before an occurrence ahead. A series that has not begun keeps that one. */
+export function stop(series, task, today) {
+  const end = laterOf(today, addDays(task.date, -1));
+  const hasBegun = countsFromDone(series) ? series.parts[0].startDay <= end : latestDue(series.parts, end);
+  return endAfter(series, hasBegun ? end : laterOf(end, task.date));
+}
+
 function withEnd(series, until) {
   const last = series.parts.at(-1);
   if (until === last.until) return series;
@@ -101,25 +114,47 @@ export function begin(series, task, { details, rule, partId, zone }) {
   return rule.afterDone ? withOpening(begun, openingFrom(begun, rule.startDay)) : withLastStored(begun);
 }
 
-/** "This and later ones" with a new day or rhythm: what was planned from there on makes way. */
+/** What a save does to a later row: what was changed in the form or, if nothing was, what `task` has of its own. */
+function laterChange(series, task, { details, rule }) {
+  const keysUnlike = (origin) => DETAILS.filter((key) => origin[key] !== details[key]);
+  const before = ruleOn(task.date, series.parts);
+  const isUnedited = before && agreeOn(DETAILS, task, details) && agreeOn(Object.keys(before), before, rule);
+  const changes = pick(details, keysUnlike(isUnedited ? partOn(task.date, series.parts) : task));
+  return (row) => {
+    const changed = withDetails(row, changes);
+    return { ...changed, reminderMin: reminderFor(changed.time, changed.reminderMin) };
+  };
+}
+
+/** "This and later ones" with a new day or rhythm. Skips stay, and so do single changes but on days that it leaves. */
 export function changeRhythm(series, task, edit) {
-  const eve = addDays(earlierOf(task.date, edit.rule.startDay), -1);
-  const past = countsFromDone(series)
-    ? { ...series, parts: [], stored: series.stored.filter(({ done }) => done) }
-    : cutAfter(series, eve);
-  return begin({ ...past, skipped: past.skipped.filter(({ date }) => date <= eve) }, task, edit);
+  const { rule } = edit;
+  const skipped = withoutDay(series.skipped, rule.startDay);
+  if (countsFromDone(series)) {
+    return begin(
+      { ...series, parts: [], stored: series.stored.filter(({ done }) => done), skipped },
+      task,
+      edit,
+    );
+  }
+  const past = cutAfter(series, addDays(earlierOf(task.date, rule.startDay), -1));
+  const isLeft = (day) => latestDue(series.parts, day)?.date === day && latestRepeat(rule, day) !== day;
+  const kept = series.stored
+    .filter((row) => !past.stored.includes(row) && row.date !== task.date && row.date <= rule.until)
+    .filter((row) => !isLeft(row.date) || hasOwnNote(series, row))
+    .map(laterChange(series, task, edit));
+  return begin({ ...past, stored: [...past.stored, ...kept], skipped }, task, edit);
 }
 
 /** "This and later ones" in the same rhythm: skips, moves and what was set on single occurrences stay. */
-export function changeDetails(series, task, { details, rule, partId, zone }) {
-  const origins = [task, partOn(task.date, series.parts)];
-  const changedKeys = DETAILS.filter((key) => origins.some((origin) => origin[key] !== details[key]));
-  const change = (row) => withDetails(row, pick(details, changedKeys));
+export function changeDetails(series, task, edit) {
+  const { rule, partId, zone } = edit;
+  const change = laterChange(series, task, edit);
   const isLater = (day) => countsFromDone(series) || day >= task.date;
 
   function changePart(part) {
     if (isLater(part.startDay)) return change(part);
-    if (!isLater(part.until) || changedKeys.length === 0) return part;
+    if (!isLater(part.until) || agreeOn(DETAILS, part, change(part))) return part;
     return [{ ...part, until: addDays(task.date, -1) }, change({ ...part, id: partId, startDay: task.date })];
   }
 

@@ -5,12 +5,12 @@ import Reading from './Reading';
 const PREVIEWED_ITEMS = 10;
 
 /** Offers to add each of the `items` of a pasted list by itself. */
-export default function ListOffer({ items, label, onAccept, onDecline }) {
+export default function ListOffer({ items, wordingOf = String, label, onAccept, onDecline }) {
   const { t } = useLocale();
   return (
     <Reading
       title={t('common.onePerLine')}
-      text={items.slice(0, PREVIEWED_ITEMS).join(' · ')}
+      text={items.slice(0, PREVIEWED_ITEMS).map(wordingOf).join(' · ')}
       onDecline={onDecline}
     >
       <Button kind="text" title={label} onPress={onAccept} className="-mr-4 max-w-32" />

@@ -7,7 +7,7 @@ import { postToast } from '../../../store/toasts';
 export default function tellWhereSaved(pathname, params) {
   const { t, format } = currentLocale();
   postToast({
-    message: t('common.savedFor', { day: format.relativeDay(readMoment().today, params.date) }),
+    message: t('common.savedFor', { day: format.theDay(readMoment().today, params.date) }),
     action: { label: t('common.view'), onPress: () => showScreen(pathname, params) },
   });
 }

@@ -53,6 +53,7 @@ export default {
     first: '1',
     ahead: 'in %{days} days',
     ago: '%{days} days ago',
+    the: '%{day}',
   },
   stepper: {
     todayShort: 'Today',

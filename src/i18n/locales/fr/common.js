@@ -53,6 +53,7 @@ export default {
     first: '1er',
     ahead: 'dans %{days} jours',
     ago: 'il y a %{days} jours',
+    the: 'le %{day}',
   },
   stepper: {
     todayShort: 'Auj.',

@@ -35,7 +35,9 @@ export default {
   months,
   numbers,
   units,
-  evening: /^(\w+ )?(dinner|supper)\b|^(drinks|party|movie|cinema|concert)\b/,
+  evening:
+    /^(\w+ )?(dinner|supper)\b|^(drinks|party|movie|cinema|concert)\b|\b(evening|night|to bed|bedtime)\b/,
+  lastAfternoonHour: 5,
   dawn: /\b(wake|get up|alarm|breakfast|morning|sunrise)\b/,
 
   phrases: {
@@ -57,6 +59,10 @@ export default {
       `${AT}?${CLOCK} ?p\\.?m`,
       `${AT}${CLOCK} in the (?:afternoon|evening)`,
       `(?:afternoon|evening) at ${CLOCK}(?: ?pm)?`,
+    ],
+    everyMorning: [`(?:every|each) morning ${AT}?${CLOCK}(?: ?am)?`],
+    everyEvening: [
+      `(?:every|each) (?:afternoon|evening|night(?! ${AT}?(?:12|[1-5])\\b)) ${AT}?${CLOCK}(?: ?pm)?`,
     ],
     fullClock: [
       `${AT}?(?<hour>0|\\d\\d):(?<minute>\\d\\d)`,
@@ -93,7 +99,12 @@ export default {
     after(`for from of since until till til by before after about around than to through between and or &
       the a an my our your his their last first second third fourth next every each other all not no is was
       due starting except once twice times x \\dx`),
+    / (if|whether) .*> /,
+    after('opens? closes closed works runs delivers available', 'on \\w+s$|weekdays|daily|every'),
     // Names.
+    after('guardian entertainment publishers', 'weekly'),
+    after('seat flat apartment apt room gate row pencils?', '\\d+ ?h$'),
+    / (sermon|gospel|bible) .*> \d+:\d+$/,
     after(
       `good black ash palm easter whit holy maundy shrove cyber super taco ruby blue freaky giving mothering
       remembrance bloody manic fat casual meatless pancake small tgi girl man`,
@@ -108,11 +119,13 @@ export default {
     ),
     / (read|study|memori[sz]e) \w+ > \d+:\d+$/,
     // Lengths of time, and quantities.
-    after('sleep fast fasting wait marinate soak rest log under over within pace', '\\d+ ?h'),
+    after('sleep fast fasting wait marinate soak rest log under over within pace overtime', '\\d+ ?h'),
     after('\\d+km? km miles? marathon laps reps world ready', 'in '),
     after('look looking aim priced? valued? thermostat volume oven', 'at \\d+$'),
     after('good coffee quiz parents open games?', 'morning|afternoon|evening'),
-    // A day that was not understood would leave the time on the wrong one.
+    // A day or a repeat that was not understood would leave the time on the wrong day.
+    / ((every|each)( \w+){1,2}|(on|next|this) sun|(first|last|christmas|boxing|s) (day|eve)) > /,
+    after(`${WEEKDAY}s weekends`),
     after(
       'yesterday tonight tmrw? week weekend month mon tues? wed thu thurs? fri sat \\d+[/.-]\\d[\\d/.-]*',
     ),

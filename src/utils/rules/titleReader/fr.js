@@ -53,6 +53,8 @@ export default {
   months,
   numbers,
   units,
+  evening: /^(diner|souper|soiree|apero|gouter)\b/,
+  lastAfternoonHour: 0,
 
   phrases: {
     today: ['aujourd ?hui'],
@@ -69,14 +71,16 @@ export default {
     noon: [`(?:${AT}|ce )?midi`],
     morning: [`${AT}?${CLOCK} du matin`, `matin ${AT}?${CLOCK}`],
     afternoon: [`${AT}?${CLOCK} (?:du soir|de l apres midi)`, `(?:soir|apres midi) ${AT}?${CLOCK}`],
+    everyMorning: [`${EVERY} matins? ${AT}?${CLOCK}`],
+    everyEvening: [`${EVERY} (?:soir|apres midi)s? ${AT}?${CLOCK}`],
     // Without "à", 1h to 5h and any number of "heures" are lengths of time.
     fullClock: [
-      `${AT}${CLOCK}`,
+      `${AT}(?![1-9]\\D)${CLOCK}`,
       '(?<hour>\\d\\d|[06-9]) ?h ?(?<minute>\\d\\d)?',
       `${AT}(?<hour>\\d{1,2}):(?<minute>\\d\\d)`,
       '(?<hour>\\d\\d|[06-9]):(?<minute>\\d\\d)',
     ],
-    halfClock: [],
+    halfClock: [`${AT}(?<hour>[1-9])${MINUTES}`],
     timeAhead: [
       `dans (?<minutes>${COUNT}) ?(?:minutes?|min|mn)`,
       `dans (?<hours>${COUNT}) ?(?:heures?|h)(?: ?(?<minutes>\\d\\d))?`,
@@ -111,17 +115,23 @@ export default {
     after(`pour de du d des depuis jusqu jusque avant apres pendant durant entre ici a au aux en dans par sur
       sous sans et ou & que le la les l un une ce cet mon ton son notre votre leur dernier premier deuxieme
       troisieme prochain chaque tous sauf pas est fois x \\dx`),
+    / (si|s ils?) .*> /,
+    /^ (trouver|chercher) .*> en semaine/,
     // Names, and numbers to call or to ride.
     after('cyber joyeux bon beau', WEEKDAY),
     after('appeler composer prendre faire choisir jouer', 'le \\d+$'),
     after('acheter manger prendre', '\\d+ mars$'),
+    after('siege place porte crayons? mines?', '\\d+ ?h$'),
     // Lengths of time.
     after(
       `dormir sommeil jeuner? intermittent attendre mariner reposer tremper cuire secher lever charger
-      travailler marcher rando randonnee duree autonomie forfait`,
+      travailler marcher rando randonnee duree autonomie forfait supp?`,
       '\\d+ ?h',
     ),
-    // A day that was not understood would leave the time on the wrong one.
+    // A day or a repeat that was not understood would leave the time on the wrong day.
+    new RegExp(
+      ` (?:${EVERY} (?:nuits?|midis?|quinzaines?|trimestres?|heures?|\\d+(?: \\w+)?)|${WEEKDAY} en \\w+|aprem) > `,
+    ),
     after('hier semaine prochaine weekend end mois lun mar ven dim \\d+[/.-]\\d[\\d/.-]*'),
     new RegExp(` (?:(?:de|entre) \\d+h?\\d*|en ${anyOf(months)}) > (?:a |\\d)`),
   ],

@@ -13,10 +13,9 @@ const LONGEST_PHRASE_WORDS = 12;
 const LONGEST_ENDING = 200;
 
 const patternsOf = memoize((language) =>
-  Object.entries(MEANINGS).flatMap(([field, meanings]) =>
+  Object.values(MEANINGS).flatMap((meanings) =>
     Object.entries(meanings).flatMap(([name, mean]) =>
       LANGUAGES[language].phrases[name].map((source) => ({
-        field,
         mean,
         pattern: new RegExp(`^(?:${source})$`),
       })),
@@ -42,9 +41,9 @@ function lastWords(title) {
 function lastPhrase(words, context) {
   for (let count = Math.min(words.length, LONGEST_PHRASE_WORDS); count > 0; count -= 1) {
     const text = joined(words.slice(-count));
-    for (const { field, mean, pattern } of patternsOf(context.language)) {
+    for (const { mean, pattern } of patternsOf(context.language)) {
       const match = pattern.exec(text);
-      if (match) return { field, words: words.slice(-count), value: mean(match.groups ?? {}, context) };
+      if (match) return { words: words.slice(-count), value: mean(match.groups ?? {}, context) };
     }
   }
   return null;
@@ -58,13 +57,14 @@ function endingPhrases(title, context) {
   const phrases = [];
   let head = words;
   for (let phrase = lastPhrase(head, clues); phrase; phrase = lastPhrase(head, clues)) {
-    if (!phrase.value || phrases.some(({ field }) => field === phrase.field)) return [];
+    if (!phrase.value) return [];
     phrases.unshift(phrase);
     head = head.slice(0, -phrase.words.length);
   }
   const seam = ` ${joined(head)} > ${joined(words.slice(head.length))}`;
-  const namesTwoDays = phrases.filter(({ value }) => value.date).length > 1;
-  return namesTwoDays || table.staysText.some((pattern) => pattern.test(seam)) ? [] : phrases;
+  const fields = phrases.flatMap(({ value }) => Object.keys(value));
+  const setsOneTwice = new Set(fields).size < fields.length;
+  return setsOneTwice || table.staysText.some((pattern) => pattern.test(seam)) ? [] : phrases;
 }
 
 /** With no day named: the first one from the form's own that fits the repeat, and whose time has not passed. */

@@ -17,7 +17,6 @@ import { MONDAY_TO_FRIDAY, onePeriodAfter, REPEAT_UNITS } from '../repeat';
 // The longest waits: for a 29 February, in years, and for a 31st, in months.
 const TRIES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 const WEEKEND = '67';
-const LAST_AFTERNOON_HOUR = 5;
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 
@@ -54,6 +53,12 @@ function clockTime(hour, minute = 0) {
   return isTime(time) && { time };
 }
 
+const morning = ({ hour, minute }) => hour <= 12 && clockTime(hour % 12, minute);
+
+const afternoon = ({ hour, minute }) => hour > 0 && clockTime(hour < 12 ? Number(hour) + 12 : hour, minute);
+
+const daily = (clock) => clock && { ...clock, repeat: { unit: 'day' } };
+
 const onWeekdays = (weekdays, every = 1) => ({
   repeat: { unit: 'week', every, weekdays },
   firstFrom: (day) =>
@@ -82,13 +87,15 @@ export const MEANINGS = {
 
   time: {
     noon: () => clockTime(12),
-    morning: ({ hour, minute }) => hour <= 12 && clockTime(hour % 12, minute),
-    afternoon: ({ hour, minute }) => hour > 0 && clockTime(hour < 12 ? Number(hour) + 12 : hour, minute),
+    morning,
+    afternoon,
+    everyMorning: (groups) => daily(morning(groups)),
+    everyEvening: (groups) => daily(afternoon(groups)),
     fullClock: ({ hour, minute }) => clockTime(hour, minute),
     // Nobody means three in the night by "at 3", or breakfast time by "dinner at 8".
     halfClock({ hour, minute }, { table, wholeText }) {
       const isLate =
-        table.evening.test(wholeText) || (hour <= LAST_AFTERNOON_HOUR && !table.dawn.test(wholeText));
+        table.evening.test(wholeText) || (hour <= table.lastAfternoonHour && !table.dawn.test(wholeText));
       return clockTime(isLate ? (hour % 12) + 12 : hour, minute);
     },
     timeAhead({ hours = '0', minutes = '0' }, { today, time: now, table }) {
