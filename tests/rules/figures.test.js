@@ -3,7 +3,7 @@ import { localeFor } from '../../src/i18n';
 import { kcal, minutes, people, weightKg } from '../../src/services/schemas/numberFields';
 import { readNumber } from '../../src/utils/numbers';
 import { kcalBurnedBy } from '../../src/utils/rules/calories';
-import { sumIngredients } from '../../src/utils/rules/shopping';
+import { joinedExtra, sumIngredients } from '../../src/utils/rules/shopping';
 import { dayPercent } from '../../src/utils/rules/tasks';
 import { goalPercent } from '../../src/utils/rules/weight';
 import { levelOf } from '../../src/utils/rules/xp';
@@ -141,4 +141,11 @@ test('a third is shown for editing as it was typed', () => {
     '0,5',
     '0,333',
   ]);
+});
+
+test('an extra of 1 bottle joins one of 2 bottles', () => {
+  expect(joinedExtra({ quantity: 1, unit: 'bottle' }, [{ quantity: 2, unit: 'bottles' }])).toEqual({
+    quantity: 3,
+    unit: 'bottles',
+  });
 });

@@ -85,3 +85,36 @@ describe('April 18, in a weekly series from March 21', () => {
     expect(await threeWeeks()).toEqual(weeks);
   });
 });
+
+test('a weekly event from January 4 to 10 is refused, and pointed to Until', async () => {
+  await launchWithEvent({ startDate: '2027-01-04', endDate: '2027-01-10' }, '2027-01-04');
+  await press('Event, Monday');
+  await choose('Weekly');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/set “Until”/);
+});
+
+test('a series that changes weekday keeps its cancelled week, and its last occurrence that was put off', async () => {
+  await launchWithEvent({ recurrence: 'weekly', until: '2027-01-20' }, '2027-01-20');
+  await press('Event');
+  await pick('Start date', '2027-01-22');
+  await saveFor('Only this one');
+  await press('Previous week');
+  for (const button of ['Event', 'Delete Event', 'Only this one', 'Previous week', 'Event'])
+    await press(button);
+  await pick('Start date', '2027-01-05');
+  await saveFor('This and later ones');
+  expect([eventNames(), await eventsInWeekOf('2027-01-13'), await eventsInWeekOf('2027-01-20')]).toEqual([
+    ['Event, Tuesday, 14:00–15:00'],
+    [],
+    ['Event, Friday, 14:00–15:00'],
+  ]);
+});
+
+test('a daily series that is moved back gives no day two', async () => {
+  await launchWithEvent({ recurrence: 'daily' }, '2027-01-06');
+  await press('Event, Saturday');
+  await pick('Start date', '2027-01-07');
+  await saveFor('This and later ones');
+  expect(eventNames()).toHaveLength(5);
+});

@@ -108,6 +108,7 @@ test('a write that is asked for during a save is wholly in it or wholly out', as
 test('a backup of an earlier schema goes through the same migrations', async () => {
   loadVersion1();
   const tables = ownData();
+  for (const row of [...tables.recipes, ...tables.workouts]) delete row.searchName;
   const text = altered(await backupText(), (file) => Object.assign(file, { schemaVersion: 1, tables }));
   const migrated = ownData();
   await reinstall();
@@ -145,10 +146,13 @@ describe('a backup of a full app', () => {
     ['cut', null, () => text.slice(0, -20)],
     ['foreign', undefined, () => '{"name":"other"}'],
     ['foreign', undefined, () => 'title;date'],
+    ['foreign', undefined, () => '{\\rtf1 notes}'],
+    ['cut', null, () => Buffer.from(`${text.split('🎉')[0]}🎉`).subarray(0, -1)],
+    ['broken', 'tasks', withFirst('tasks', { title: '  ' })],
     ['encoding', undefined, () => Buffer.from(text, 'latin1')],
     ['encoding', undefined, () => Buffer.from(`\ufeff${text}`, 'utf16le')],
     ['newer', undefined, () => altered(text, (file) => (file.schemaVersion += 1))],
-    ['broken', 'language', () => altered(text, (file) => (file.language = 'constructor'))],
+    ['broken', 'outline', () => altered(text, (file) => (file.language = 'constructor'))],
     ['broken', 'tasks', withFirst('tasks', { title: '' })],
     ['broken', 'tasks', withFirst('tasks', { title: ['list'] })],
     ['broken', 'tasks', withFirst('tasks', { date: '2027-02-31' })],
@@ -157,11 +161,11 @@ describe('a backup of a full app', () => {
     ['broken', 'tasks', withTables(({ tasks }) => tasks.push(tasks[0]))],
     ['broken', 'tasks', withTables(({ tasks }) => tasks.push(null))],
     ['broken', 'events', withFirst('events', { timeZone: 'Atlantis/Capital' })],
-    ['broken', 'dreamLinks', withFirst('dreamLinks', { url: 'javascript:x' })],
-    ['broken', 'ingredients', withFirst('ingredients', { recipeId: 'missing' })],
-    ['broken', 'profile', withTables(({ profile }) => profile.pop())],
-    ['broken', 'quests', withTables((tables) => delete tables.quests)],
-    ['broken', 'tables', withTables((tables) => (tables['x; DROP TABLE tasks'] = []))],
+    ['broken', 'goals', withFirst('dreamLinks', { url: 'javascript:x' })],
+    ['broken', 'food', withFirst('ingredients', { recipeId: 'missing' })],
+    ['broken', 'settings', withTables(({ profile }) => profile.pop())],
+    ['broken', 'goals', withTables((tables) => delete tables.quests)],
+    ['broken', 'outline', withTables((tables) => (tables['x; DROP TABLE tasks'] = []))],
   ])('is refused as %s (%s), and nothing changes', async (reason, part, spoil) => {
     const before = disk.contents();
     await expect(restoreText(spoil())).rejects.toMatchObject({ reason, part });
@@ -171,6 +175,11 @@ describe('a backup of a full app', () => {
   test('takes this phone’s zone for one that it knows by another name', async () => {
     await restoreText(text.replaceAll('Europe/Paris', 'Europe/Lutetia'));
     expect(ownData()).toEqual(saved);
+  });
+
+  test('is searched by a title that was edited in the file', async () => {
+    await restoreText(text.replace('Call the dentist', 'Phone Zoé'));
+    expect(disk.rows("SELECT title FROM tasks WHERE searchText = 'phone zoe'")).toHaveLength(1);
   });
 
   test('is refused unread when it is over 200 MB', async () => {

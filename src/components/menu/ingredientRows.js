@@ -29,7 +29,6 @@ function UnitChoice({ row, onChange }) {
   const { t } = useLocale();
   return (
     <ChoiceField
-      isOneRow
       options={UNITS}
       titleOf={(unit) => t(`units.${unit}`)}
       value={unitOf(row)}

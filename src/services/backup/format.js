@@ -7,7 +7,7 @@ const APP = 'personal-goals-planner';
 
 export const MAX_MEGABYTES = 200;
 
-/** A file that cannot be restored. `reason` is a key under `backup.refused`, and `part` names what is at fault. */
+/** A file that cannot be restored. `reason` is a key under `backup.refused`, and `part` one under `backup.parts`. */
 export class RefusedFileError extends Error {
   constructor(reason, part, cause) {
     super(reason, { cause });
@@ -56,8 +56,8 @@ export function backupAsText({ savedAt, language, pagesByTable }) {
 
 function parseJson(text) {
   if (text === '') throw new RefusedFileError('empty');
-  if (!/^[\ufffd\0]*\{/.test(text)) throw new RefusedFileError('foreign');
-  if (text.includes(UNDECODED)) throw new RefusedFileError('encoding');
+  if (/^\ufffd*\0?\{\0/.test(text)) throw new RefusedFileError('encoding');
+  if (!/^\{\s*("|\/|$)/.test(text)) throw new RefusedFileError('foreign');
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -70,8 +70,9 @@ export function parseBackup(text) {
   // Trimming also takes off a byte-order mark.
   const file = parseJson(text.trim());
   if (file.app !== APP) throw new RefusedFileError('foreign');
+  if (text.includes(UNDECODED)) throw new RefusedFileError('encoding');
   if (file.schemaVersion > MIGRATIONS.length) throw new RefusedFileError('newer');
   const { data, error } = backupSchema.safeParse(file);
-  if (error) throw new RefusedFileError('broken', error.issues[0].path[0], error);
+  if (error) throw new RefusedFileError('broken', 'outline', error);
   return data;
 }

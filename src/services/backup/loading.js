@@ -5,12 +5,12 @@ import { readZone } from '../../utils/clock';
 import { pick } from '../../utils/records';
 import { isZone } from '../../utils/zones';
 import { RefusedFileError } from './format';
-import { DEVICE_TABLES, selectSavedColumns } from './tables';
+import { DERIVED_COLUMNS, DEVICE_TABLES, partOf, selectColumns } from './tables';
 
 const BATCH_ROWS = 2000;
 const ZONE_NAME = /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/[\w/-]+$/;
 
-const broken = (part, cause) => new RefusedFileError('broken', part, cause);
+const broken = (table, cause) => new RefusedFileError('broken', partOf(table), cause);
 
 // SQLite would cut a text at a NUL character.
 const isCell = (value) =>
@@ -24,13 +24,20 @@ const blaming = (table) => (error) => {
 
 // Table and column names come from the schema, and never from the file.
 async function loadTable(db, table, rows) {
-  const columns = await selectSavedColumns(db, table);
+  const { saved, derived } = await selectColumns(db, table);
+  const isNamed = (row) => row.followsPhone || String(row.title ?? row.name).trim() !== '';
   const fits = (row) =>
-    columns.every((column) => isCell(row?.[column])) && Object.keys(row).length === columns.length;
+    saved.every((column) => isCell(row?.[column])) &&
+    Object.keys(row).length === saved.length &&
+    isNamed(row);
+  const toStored = (row) => ({
+    ...pick(row, saved),
+    ...Object.fromEntries(derived.map((column) => [column, DERIVED_COLUMNS[column](row)])),
+  });
   if (!rows?.every(fits)) throw broken(table);
   await db.exec(`DELETE FROM ${table}`);
   for (let start = 0; start < rows.length; start += BATCH_ROWS) {
-    const batch = rows.slice(start, start + BATCH_ROWS).map((row) => pick(row, columns));
+    const batch = rows.slice(start, start + BATCH_ROWS).map(toStored);
     await db.insertAll(table, batch).catch(blaming(table));
   }
 }
@@ -47,7 +54,7 @@ async function replaceUnknownZones(db) {
 async function loadTables(db, tables) {
   const inSchema = await db.all("SELECT name FROM sqlite_schema WHERE type = 'table'");
   const names = inSchema.map(({ name }) => name).filter((name) => !DEVICE_TABLES.includes(name));
-  if (Object.keys(tables).length > names.length) throw broken('tables');
+  if (Object.keys(tables).length > names.length) throw broken();
   for (const name of names) await loadTable(db, name, tables[name]);
 
   const orphan = await db.first('PRAGMA foreign_key_check');

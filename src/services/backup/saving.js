@@ -3,7 +3,7 @@ import { readMoment } from '../../store/moment';
 import { currentLocale, rememberOfBackups } from '../../store/preferences';
 import { BackupFiles } from '../device/backupFiles';
 import { backupAsText, rowsAsText } from './format';
-import { SAVED_TABLES, selectSavedColumns } from './tables';
+import { SAVED_TABLES, selectColumns } from './tables';
 
 // Small enough for the screen to draw between two.
 const PAGE_ROWS = 2000;
@@ -12,7 +12,7 @@ async function selectSnapshot(db) {
   const pagesByTable = {};
   let rowCount = 0;
   for (const table of SAVED_TABLES) {
-    const sql = `SELECT rowid AS cursor, ${await selectSavedColumns(db, table)} FROM ${table}
+    const sql = `SELECT rowid AS cursor, ${(await selectColumns(db, table)).saved} FROM ${table}
                  WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS}`;
     pagesByTable[table] = [];
     for (let rows = await db.all(sql, 0); rows.length > 0; rows = await db.all(sql, rows.at(-1).cursor)) {

@@ -69,7 +69,7 @@ async function changeSeries(opened, change) {
  * since. For a series, `askScope(scopes)` resolves to one of them, or to null for no save.
  */
 export async function saveEvent(draft, opened, askScope) {
-  const form = parseDraft(eventSchema(readZone()), draft);
+  const form = parseDraft(eventSchema(readZone(), opened), draft);
   const edits = opened ? editsOf(form, opened) : form;
   if (Object.keys(edits).length === 0) return draft;
   const scopes = opened ? scopesOf(opened, edits) : [];

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LAST_DAY } from '../../utils/days';
+import { agreeOn } from '../../utils/records';
 import { fromClockTimes, timesProblem } from '../../utils/rules/eventTimes';
 import { hasOwnRule, RECURRENCES } from '../../utils/rules/recurrence';
 import { day, line, optional, refuse, reminderOffset, time } from './fields';
@@ -16,7 +17,7 @@ const common = {
   deviceCalendarId: z.string().nullable(),
 };
 
-export const eventSchema = (zone) =>
+export const eventSchema = (zone, opened) =>
   z
     .discriminatedUnion('allDay', [
       z.object({ ...common, allDay: z.literal(true) }),
@@ -34,6 +35,11 @@ export const eventSchema = (zone) =>
       }
 
       const until = (hasOwnRule(fields) && fields.until) || LAST_DAY;
-      if (until < startDate) return refuse(context, 'untilBeforeStart', { path: ['until'], causes });
+      // One occurrence of an app-only series can be put off past the last day.
+      const canMoveAlone =
+        opened?.deviceCalendarId === null &&
+        agreeOn(['recurrence', 'until', 'deviceCalendarId'], fields, opened);
+      if (until < startDate && !canMoveAlone)
+        return refuse(context, 'untilBeforeStart', { path: ['until'], causes });
       return { ...fields, until, times };
     });

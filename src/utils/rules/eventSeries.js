@@ -45,6 +45,7 @@ const keepsDays = (edits, day) => keepsKind(edits) && (edits.times?.startDay ?? 
 /** How far `edits`, or a deletion, can reach. The library cannot change one occurrence on both platforms. */
 export function scopesOf(opened, edits = {}) {
   if (opened.recurrence === 'none') return [];
+  if (edits.times?.startDay > (edits.until ?? opened.until)) return ['one'];
   if (!opened.deviceEventId) return keepsKind(edits) && !edits.until ? ['one', 'later'] : ['later'];
   if (opened.isFirst || !hasOwnRule(opened)) return ['all'];
   return keepsDays(edits, opened.startDay) && !edits.until ? ['later', 'all'] : ['later'];
@@ -54,12 +55,12 @@ const mapEvents = (series, change) => ({ ...series, events: series.events.flatMa
 
 const withEvent = (series, event) => ({ ...series, events: [...series.events, event] });
 
-function skip(series, { event: { seriesId }, day }) {
-  return {
-    ...series,
-    skipped: [...series.skipped, { id: occurrenceId(seriesId, day), seriesId, date: day }],
-  };
-}
+const skipOf = (seriesId, date) => ({ id: occurrenceId(seriesId, date), seriesId, date });
+
+const skip = (series, { event, day }) => ({
+  ...series,
+  skipped: [...series.skipped, skipOf(event.seriesId, day)],
+});
 
 const endOn = (series, until) => ({
   events: series.events
@@ -102,6 +103,40 @@ function edited(event, { times, ...fields }) {
   return { ...event, ...fields, ...times, anchorDay: (times ?? event).startDay };
 }
 
+/** A series that is moved back starts after the occurrences that stay, so that no day has two. */
+function startingAfter(past, event) {
+  const last = past.events
+    .filter(hasOwnRule)
+    .reduce((day, each) => laterOf(day, latestRepeat(ruleOf(each), each.until) ?? day), '');
+  if (!hasOwnRule(event) || event.startDay > last) return event;
+  const [first] = firstRepeats({ ...ruleOf(event), until: LAST_DAY }, 1, addDays(last, 1));
+  return { ...event, ...timesOn(first, event) };
+}
+
+/** New days, from the target on. Single events stay, and skips move along unless the phone takes the series. */
+function reschedule(series, target, { edits, newId }) {
+  const { event, day } = target;
+  const past = endOn(series, addDays(day, -1));
+  const { until } = asOpened(series, target);
+  const rest = edited({ ...startingAt(target, day === event.startDay ? event.id : newId), until }, edits);
+  const isShifted = !edits.recurrence && rest.recurrence !== 'daily';
+  const moved = (date) =>
+    isShifted ? targetOn(addDays(date, dayGap(day, rest.startDay)), { ...rest, until: LAST_DAY }).day : date;
+  const skipped = rest.deviceCalendarId
+    ? []
+    : series.skipped.filter(({ date }) => date > day).map(({ date }) => moved(date));
+  const singles = series.events.filter(
+    ({ recurrence, startDay }) => recurrence === 'none' && startDay >= day,
+  );
+  return {
+    events: [...past.events, ...singles, startingAfter(past, rest)],
+    skipped: [
+      ...past.skipped,
+      ...skipped.filter((date) => date > rest.startDay).map((date) => skipOf(event.seriesId, date)),
+    ],
+  };
+}
+
 /** `change` is { scope, edits, newId }: `edits` come from `editsOf`, and `newId` is for an event that it adds. */
 export function editSeries(series, target, change) {
   const { scope, edits, newId } = change;
@@ -114,11 +149,7 @@ export function editSeries(series, target, change) {
     const single = { ...startingAt(target, newId), recurrence: 'none', until: LAST_DAY };
     return withEvent(skip(series, target), edited(single, edits));
   }
-  if (keepsDays(edits, day)) return retouch(series, target, change);
-
-  const { until } = asOpened(series, target);
-  const rest = { ...startingAt(target, day === event.startDay ? event.id : newId), until };
-  return withEvent(endOn(series, addDays(day, -1)), edited(rest, edits));
+  return (keepsDays(edits, day) ? retouch : reschedule)(series, target, change);
 }
 
 export function deleteFromSeries(series, target, scope) {

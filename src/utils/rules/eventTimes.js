@@ -17,7 +17,7 @@ export const TIMES = [
   'clockMinutes',
 ];
 
-export const SHORTEST_PERIOD_DAYS = { daily: 1, weekly: 7, monthly: 28 };
+export const SHORTEST_PERIOD_DAYS = { weekly: 7, monthly: 28 };
 
 /** The days that a stretch of time touches in a zone. One that ends at midnight does not touch the next. */
 export const daysTouched = ({ startsAt, endsAt }, zone) => ({
@@ -84,5 +84,8 @@ export function timesOn(day, event) {
 export function timesProblem({ allDay, startDay, endDay, clockMinutes }, recurrence) {
   const days = allDay ? dayGap(startDay, endDay) + 1 : clockMinutes / DAY_MINUTES;
   if (days <= 0) return allDay ? 'endBeforeStart' : 'endNotAfterStart';
-  return days > SHORTEST_PERIOD_DAYS[recurrence] ? 'longerThanRepeat' : null;
+  // One that leaves no day free has had its end date taken for the end of the series.
+  const isTooLong =
+    recurrence === 'daily' ? days > 1 : dayGap(startDay, endDay) + 1 >= SHORTEST_PERIOD_DAYS[recurrence];
+  return isTooLong ? 'longerThanRepeat' : null;
 }

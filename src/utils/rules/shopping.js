@@ -63,16 +63,22 @@ export function linesOf(need, { bought, cleared } = NOTHING_BOUGHT) {
   ].filter(Boolean);
 }
 
+const singular = (word) => matchKey(word).replace(/(e?s|x|e)+$/, '');
+
 /** The one of `namesakes` that a new extra joins, as it then is; undefined if its unit keeps it apart. */
 export function joinedExtra(extra, namesakes) {
   const agrees = ({ quantity, unit }) =>
-    quantity === null || extra.quantity === null || matchKey(unit) === matchKey(extra.unit);
+    quantity === null || extra.quantity === null || singular(unit) === singular(extra.unit);
   const same = namesakes.find(agrees);
   if (!same) return undefined;
   if (same.checked) return { ...same, ...extra, checked: false };
   return extra.quantity === null
     ? same
-    : { ...same, quantity: (same.quantity ?? 0) + extra.quantity, unit: extra.unit };
+    : {
+        ...same,
+        quantity: (same.quantity ?? 0) + extra.quantity,
+        unit: same.quantity > extra.quantity ? same.unit : extra.unit,
+      };
 }
 
 /** Two decimals, or as many more as it takes for a small quantity to keep three digits. */

@@ -131,9 +131,18 @@ export default {
       encoding: 'This file was saved in another encoding. Nothing was changed; save it again as UTF-8.',
       unreadable: 'This file couldn’t be read as text. Nothing was changed.',
       newer: 'This backup was made by a newer version. Nothing was changed; update the app to restore it.',
-      broken:
-        'This backup breaks the app’s rules in its “%{part}” part. Nothing was changed; try another copy.',
+      broken: 'This backup breaks the app’s rules in %{part}. Nothing was changed; try another copy.',
       tooLarge: 'This file is too large: a backup is at most %{max} MB. Nothing was changed.',
+    },
+    parts: {
+      outline: 'its outline',
+      settings: 'its settings',
+      tasks: 'its tasks',
+      goals: 'its quests or dreams',
+      events: 'its events',
+      food: 'its recipes, menus or shopping list',
+      sport: 'its workouts',
+      dashboard: 'its weights or calories',
     },
   },
 };

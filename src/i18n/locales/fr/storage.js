@@ -136,8 +136,18 @@ export default {
       newer:
         'Cette sauvegarde vient d’une version plus récente. Rien n’a été modifié ; mettez l’app à jour pour la restaurer.',
       broken:
-        'Cette sauvegarde enfreint les règles de l’app dans sa partie « %{part} ». Rien n’a été modifié ; essayez une autre copie.',
+        'Cette sauvegarde enfreint les règles de l’app dans %{part}. Rien n’a été modifié ; essayez une autre copie.',
       tooLarge: 'Ce fichier est trop gros : une sauvegarde fait au plus %{max} Mo. Rien n’a été modifié.',
+    },
+    parts: {
+      outline: 'sa structure',
+      settings: 'ses réglages',
+      tasks: 'ses tâches',
+      goals: 'ses quêtes ou ses rêves',
+      events: 'ses événements',
+      food: 'ses recettes, ses menus ou sa liste de courses',
+      sport: 'ses entraînements',
+      dashboard: 'ses pesées ou ses calories',
     },
   },
 };

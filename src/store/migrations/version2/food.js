@@ -84,6 +84,8 @@ async function moveExtras(db) {
   );
 }
 
+const asBought = (quantity, unit) => (unit === 'pcs' ? Math.ceil(quantity - 1e-9) : quantity);
+
 /** A line that was ticked or cleared was bought. Two lines may now be one, such as "Œufs" and "oeufs". */
 async function moveMenuLines(db) {
   const lines = await db.all(
@@ -94,8 +96,8 @@ async function moveMenuLines(db) {
     const lineKey = `${unit} ${matchKey(name)}`;
     const id = `${weekStart} ${lineKey}`;
     if (!purchases.has(id)) purchases.set(id, { id, weekStart, lineKey, bought: 0, cleared: 0 });
-    purchases.get(id).bought += clearedQuantity ?? quantity;
-    purchases.get(id).cleared += clearedQuantity ?? 0;
+    purchases.get(id).bought += asBought(clearedQuantity ?? quantity, unit);
+    purchases.get(id).cleared += asBought(clearedQuantity ?? 0, unit);
   }
   await db.putAll('purchases', [...purchases.values()]);
 }
