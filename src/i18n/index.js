@@ -11,7 +11,8 @@ export const localeFor = memoize((language, tag, uses24HourClock) => {
   const i18n = new I18n({ en, fr }, { locale: language });
   i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
 
-  const t = (key, values) => i18n.t(key, values);
+  const plain = memoize((key) => i18n.t(key));
+  const t = (key, values) => (values ? i18n.t(key, values) : plain(key));
   const format = createFormat({ tag, uses24HourClock, t });
 
   // The library fills one placeholder after another, and so would expand "%{…}" inside a user's title.
