@@ -19,10 +19,11 @@ export const agenda = {
     agenda.permission.reset();
     agenda.events = new Map();
     agenda.model = 'Pixel 8';
-    if (IS_ANDROID)
+    if (IS_ANDROID) {
       jest
         .spyOn(Platform, 'constants', 'get')
         .mockImplementation(() => ({ ...CONSTANTS, Model: agenda.model }));
+    }
     agenda.failing = [];
     agenda.stalling = [];
     agenda.calendars = [

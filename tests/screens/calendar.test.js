@@ -114,6 +114,13 @@ describe('the grid', () => {
     expect(eventNames()).toHaveLength(4);
   });
 
+  test('draws seven events at one time as their count, until their day is shown', async () => {
+    await launchWith(Object.fromEntries([...'ABCDEFG'].map((title) => [title, {}])));
+    expect(eventNames()).toEqual([]);
+    await press('+7 more on Wednesday');
+    expect(eventNames()).toHaveLength(7);
+  });
+
   test('scrolls to an event that is saved outside the hours in view', async () => {
     await launchWith({});
     await press('Add event');

@@ -100,8 +100,9 @@ test('a series that changes weekday keeps its cancelled week, and its last occur
   await pick('Start date', '2027-01-22');
   await saveFor('Only this one');
   await press('Previous week');
-  for (const button of ['Event', 'Delete Event', 'Only this one', 'Previous week', 'Event'])
+  for (const button of ['Event', 'Delete Event', 'Only this one', 'Previous week', 'Event']) {
     await press(button);
+  }
   await pick('Start date', '2027-01-05');
   await saveFor('This and later ones');
   expect([eventNames(), await eventsInWeekOf('2027-01-13'), await eventsInWeekOf('2027-01-20')]).toEqual([

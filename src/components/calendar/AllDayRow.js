@@ -2,16 +2,16 @@ import { use } from 'react';
 import { ScrollView, View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import Text from '../common/Text';
-import Touchable from '../common/Touchable';
 import EventBlock, { GridContext } from './EventBlock';
+import MoreEvents from './MoreEvents';
 
 const ROWS_IN_WEEK = 3;
 
 function AllDayColumn({ day, allDay }) {
-  const { t, format } = useLocale();
-  const { isOneDay, showDay } = use(GridContext);
+  const { t } = useLocale();
+  const { isOneDay } = use(GridContext);
   const shown = isOneDay || allDay.length <= ROWS_IN_WEEK ? allDay : allDay.slice(0, ROWS_IN_WEEK - 1);
-  const number = allDay.length - shown.length;
+  const hiddenCount = allDay.length - shown.length;
   return (
     <View className="flex-1 gap-px pl-px">
       {shown.map((occurrence) => (
@@ -23,17 +23,7 @@ function AllDayColumn({ day, allDay }) {
           className={isOneDay ? 'min-h-7 justify-center' : 'h-7'}
         />
       ))}
-      {number > 0 && (
-        <Touchable
-          label={t('calendar.more', { number, day: format.day(day, 'weekday') })}
-          onPress={() => showDay(day)}
-          className="h-7 items-center justify-center"
-        >
-          <Text variant="metaStrong" tone="accent" maxFontSizeMultiplier={1.2}>
-            {format.signed(number)}
-          </Text>
-        </Touchable>
-      )}
+      {hiddenCount > 0 && <MoreEvents day={day} count={hiddenCount} className="h-7" />}
     </View>
   );
 }

@@ -1,17 +1,20 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { use, useCallback, useRef, useState } from 'react';
 import { Animated, View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
 import { readMoment } from '../../store/moment';
 import { minutesOf } from '../../utils/days';
 import { IS_BROWSER } from '../../utils/platform';
+import { gatherCrowds } from '../../utils/rules/weekLayout';
 import Text from '../common/Text';
-import EventBlock from './EventBlock';
+import EventBlock, { GridContext } from './EventBlock';
+import MoreEvents from './MoreEvents';
 
 // One point for each minute.
 const HOUR_HEIGHT = 60;
 const LINE_HEIGHT = 14;
 const CAPTION_HEIGHT = 4 * LINE_HEIGHT;
+const MOST_LANES_IN_WEEK = 6;
 const HOURS = Array.from({ length: 25 }, (_, hour) => hour);
 
 function HourLines() {
@@ -50,10 +53,20 @@ function stickyShift(scrollY, { top, bottom }) {
 
 function DayColumn({ day, timed, isToday, scrollY }) {
   const { format } = useLocale();
+  const { parts, crowds } = gatherCrowds(timed, use(GridContext).isOneDay ? Infinity : MOST_LANES_IN_WEEK);
   return (
     <View className="flex-1 border-l border-line">
       {isToday && <View className="absolute inset-0 bg-accent opacity-5" />}
-      {timed.map(({ occurrence, startTime, endTime, top, bottom, lane, lanes }) => (
+      {crowds.map(({ top, bottom, count }) => (
+        <MoreEvents
+          key={top}
+          day={day}
+          count={count}
+          className="absolute w-full rounded-sm bg-accent-tint"
+          style={{ top, minHeight: bottom - top - 1 }}
+        />
+      ))}
+      {parts.map(({ occurrence, startTime, endTime, top, bottom, lane, lanes }) => (
         <EventBlock
           key={occurrence.key}
           occurrence={occurrence}

@@ -39,7 +39,8 @@ export const eventSchema = (zone, opened) =>
       const canMoveAlone =
         opened?.deviceCalendarId === null &&
         agreeOn(['recurrence', 'until', 'deviceCalendarId'], fields, opened);
-      if (until < startDate && !canMoveAlone)
+      if (until < startDate && !canMoveAlone) {
         return refuse(context, 'untilBeforeStart', { path: ['until'], causes });
+      }
       return { ...fields, until, times };
     });

@@ -1,4 +1,5 @@
 import { minutesOf } from '../days';
+import { groupRows } from '../records';
 import { clockAt } from '../zones';
 import { touches } from './recurrence';
 
@@ -32,7 +33,7 @@ function assignLanes(parts) {
     group.parts.push({ ...part, lane });
   }
   return groups.flatMap(({ laneEnds, parts: members }) =>
-    members.map((part) => ({ ...part, lanes: laneEnds.length })),
+    members.map((part) => ({ ...part, lanes: laneEnds.length, groupTop: members[0].top })),
   );
 }
 
@@ -43,5 +44,21 @@ export function layOutDay(day, occurrences, zone) {
     day,
     allDay: touching.filter(({ allDay }) => allDay),
     timed: assignLanes(touching.filter(({ allDay }) => !allDay).map((timed) => partOn(day, timed, zone))),
+  };
+}
+
+/** The `parts` that fit in `mostLanes`, and for each group that does not, a crowd: { top, bottom, count }. */
+export function gatherCrowds(timed, mostLanes) {
+  const groups = groupRows(
+    timed.filter(({ lanes }) => lanes > mostLanes),
+    'groupTop',
+  );
+  return {
+    parts: timed.filter(({ lanes }) => lanes <= mostLanes),
+    crowds: Array.from(groups, ([top, members]) => ({
+      top,
+      bottom: Math.max(...members.map(({ bottom }) => bottom)),
+      count: members.length,
+    })),
   };
 }
