@@ -68,7 +68,10 @@ describe('onboarding', () => {
       calendarSync: 0,
     });
     expect([tray.permission.promptCount, agenda.permission.promptCount]).toEqual([1, 0]);
-    expect(await AsyncStorage.multiGet(['language', 'onboarded'])).toEqual([['language', 'en'], ['onboarded', 'true']]);
+    expect(await AsyncStorage.multiGet(['language', 'onboarded'])).toEqual([
+      ['language', 'en'],
+      ['onboarded', 'true'],
+    ]);
   });
 
   test('refusing both permissions still leads to Today', async () => {
