@@ -24,9 +24,9 @@ test('a half-typed time is refused, and retyping it keeps the reminder', async (
   await expect(page.getByRole('alert')).toHaveText('Choose a valid time.');
 
   await app.field('Time').focus();
-  await page.keyboard.type('12');
+  await page.keyboard.type('11');
   await app.press('Save');
-  await expect(app.get('checkbox', 'Call, 12:00, 10 min before')).toBeVisible();
+  await expect(app.get('checkbox', 'Call, 11:00, 10 min before')).toBeVisible();
 });
 
 test('"Save and add another" returns the focus to the title', async ({ app }) => {
