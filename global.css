@@ -84,3 +84,11 @@
     }
   }
 }
+
+@media (prefers-reduced-motion: no-preference) {
+  [role='progressbar'] circle,
+  [role='progressbar'] > :empty {
+    transition: 350ms ease-out;
+    transition-property: stroke-dasharray, stroke-opacity, width;
+  }
+}

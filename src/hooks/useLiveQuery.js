@@ -1,52 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { onChange } from '../store/changes';
-import { keepUnchanged } from '../utils/keepUnchanged';
+import { useStore } from 'zustand';
+import useLiveStore from './useLiveStore';
 
-/**
- * The result of a `defineQuery`, kept current while the screen is visible. A list of queries gives their
- * replies as one object, and each of them is read again only for its own topics.
- * `data` is undefined at first. When the arguments change it stays until the new result comes,
- * so a screen labels it from the data itself.
- */
+/** The state of a `useLiveStore`, for a screen that is drawn again at each change. */
 export default function useLiveQuery(query, ...args) {
-  const [result, setResult] = useState({ data: undefined, hasFailed: false });
-  const [retries, setRetries] = useState(0);
-  const request = JSON.stringify({ args, retries });
-
-  useFocusEffect(
-    useCallback(() => {
-      const parts = [query].flat();
-      const load = (part) => part(...JSON.parse(request).args);
-      let latest = null;
-
-      // A reply that a later write or other arguments have overtaken would flash a state that is gone.
-      function show(replies) {
-        latest = replies;
-        Promise.all(replies).then(
-          (values) => {
-            if (replies !== latest) return;
-            const data = Array.isArray(query) ? Object.assign({}, ...values) : values[0];
-            setResult((before) => keepUnchanged(before, { data, hasFailed: false }));
-          },
-          (error) => {
-            console.error(error);
-            if (replies === latest) setResult({ data: undefined, hasFailed: true });
-          },
-        );
-      }
-
-      show(parts.map(load));
-      const stop = onChange(
-        parts.flatMap(({ topics }) => topics),
-        (concerns) => show(parts.map((part, index) => (concerns(part.topics) ? load(part) : latest[index]))),
-      );
-      return () => {
-        latest = null;
-        stop();
-      };
-    }, [query, request]),
-  );
-
-  return { ...result, retry: () => setRetries(retries + 1) };
+  return useStore(useLiveStore(query, ...args));
 }

@@ -11,15 +11,16 @@ export const localeFor = memoize((language, tag, uses24HourClock) => {
   const i18n = new I18n({ en, fr }, { locale: language });
   i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
 
-  const plain = memoize((key) => i18n.t(key));
-  const t = (key, values) => (values ? i18n.t(key, values) : plain(key));
-  const format = createFormat({ tag, uses24HourClock, t });
-
   // The library fills one placeholder after another, and so would expand "%{…}" inside a user's title.
-  i18n.interpolate = (_, message, values) =>
-    message.replace(/%\{(\w+)\}/g, (_placeholder, name) =>
-      typeof values[name] === 'number' ? format.number(values[name]) : values[name],
-    );
+  i18n.interpolate = (_, message) => message;
+  const messageOf = memoize((key, count) => i18n.t(key, { count }));
+
+  const write = (value) => (typeof value === 'number' ? format.number(value) : value);
+  const t = (key, values) =>
+    values
+      ? messageOf(key, values.count).replace(/%\{(\w+)\}/g, (_, name) => write(values[name]))
+      : messageOf(key);
+  const format = createFormat({ tag, uses24HourClock, t });
 
   return { language, t, format };
 });

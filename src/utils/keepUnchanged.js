@@ -25,3 +25,9 @@ export function keepUnchanged(previous, next) {
   if (Array.isArray(previous) !== Array.isArray(next)) return next;
   return Array.isArray(next) ? keepItems(previous, next) : keepFields(previous, next);
 }
+
+/** Returns a function that applies `keepUnchanged` to each value that it is given, after the one before. */
+export function createKeeper() {
+  let kept;
+  return (next) => (kept = keepUnchanged(kept, next));
+}

@@ -1,6 +1,8 @@
 // The real zustand, remembering its stores so that a restart can empty them as a new process would.
 const zustand = jest.requireActual('zustand');
 
+export const { createStore, useStore } = zustand;
+
 const stores = [];
 
 export function create(initialize) {

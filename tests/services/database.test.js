@@ -19,7 +19,7 @@ import { deleteRecipe } from '../../src/services/recipes';
 import { runPass } from '../../src/services/reminders/pass';
 import { clearSession, readSportWeek, toggleSessionDone } from '../../src/services/sessions';
 import { clearBought, markBought, readMenuLines } from '../../src/services/shopping';
-import { readDayTasks, readOtherDays } from '../../src/services/tasks/days';
+import { readDay, readTicks } from '../../src/services/tasks/days';
 import { readLeftovers } from '../../src/services/tasks/leftovers';
 import {
   deleteTask,
@@ -188,9 +188,9 @@ const HARMLESS_SCAN = /^SCAN (CONSTANT ROW|json_each|run$|\(subquery)/;
 const WEEK = [MONDAY, { today: TODAY, zone: 'Europe/Paris' }];
 
 test.each([
-  ['day', () => readDayTasks(TODAY)],
+  ['day', () => readDay(TODAY, { today: TODAY })],
   ['streak', () => readStreakBefore(TODAY)],
-  ['week strip', () => readOtherDays(TODAY, { today: TODAY })],
+  ['ticks', () => readTicks(TODAY)],
   ['agenda', () => readAgenda(...WEEK)],
   ['tick', () => toggleTask(occurrenceId)],
   ['upcoming', () => readUpcoming({ search: '', today: TODAY, tickedIds: [] }, 30)],

@@ -10,7 +10,7 @@ import { readRecipe, readRecipes } from '../../src/services/recipes';
 import { runPass } from '../../src/services/reminders/pass';
 import { readSportWeek } from '../../src/services/sessions';
 import { readMenuLines } from '../../src/services/shopping';
-import { readDayTasks, readOtherDays } from '../../src/services/tasks/days';
+import { readDay } from '../../src/services/tasks/days';
 import { readTask } from '../../src/services/tasks/saving';
 import { readUpcoming } from '../../src/services/tasks/upcoming';
 import { readWeights } from '../../src/services/weights';
@@ -64,13 +64,13 @@ describe.each([['a version 1 database', loadVersion1], ...SINCE_1_1])('%s', (_na
   });
 
   test('gives back its tasks and their reminders', async () => {
-    expect(await readDayTasks(TODAY)).toMatchObject({
+    expect(await readDay(TODAY, { today: TODAY })).toMatchObject({
+      leftoverCount: 1,
       tasks: [
         { title: 'Call the dentist', time: '17:30', reminderMin: 30, done: false },
         { title: 'L\'été "chaud" 🎉', time: null, done: true },
       ],
     });
-    expect(await readOtherDays(TODAY, { today: TODAY })).toMatchObject({ leftoverCount: 1 });
     expect((await readUpcoming({ search: 'ete', today: TODAY, tickedIds: [] }, 9)).rows).toHaveLength(1);
     expect((await readTask('task-done')).doneAt).toBe(Date.parse('2027-01-06T07:00Z'));
     await runPass();
@@ -162,7 +162,7 @@ describe.each([['a version 1 database', loadVersion1], ...SINCE_1_1])('%s', (_na
 });
 
 test.each(SINCE_1_1)('%s gives back its series, past targets and other food', async (_name, load) => {
-  const tasksOn = async (day) => (await readDayTasks(day)).tasks;
+  const tasksOn = async (day) => (await readDay(day, { today: TODAY })).tasks;
   const weekendOf = async (monday) =>
     (await readCalendarWeek(monday, { zone: 'Europe/Paris' })).days
       .slice(5)

@@ -1,6 +1,6 @@
 // Random runs of what a person can do, against a model.
 import * as fc from 'fast-check';
-import { readDayTasks, readOtherDays } from '../../src/services/tasks/days';
+import { readDay } from '../../src/services/tasks/days';
 import {
   deleteTask,
   moveLeftoversTo,
@@ -15,7 +15,6 @@ import { toggleTask } from '../../src/services/tasks/ticking';
 import { undoLastStep } from '../../src/services/undo';
 import { read } from '../../src/store/database';
 import { forgetSteps, useUndoHistory } from '../../src/store/undoHistory';
-import { summarizeDay } from '../../src/utils/rules/tasks';
 import { disk } from '../fakes/sqlite';
 import { step } from '../support/arbitraries';
 import { reinstall } from '../support/process';
@@ -122,12 +121,12 @@ test('tasks, series, edits of both kinds, skips, moves and jumps of the clock ma
       model.actions[next.type](twin, played.fields);
 
       const { today } = model;
-      const day = { ...(await readDayTasks(today)), ...(await readOtherDays(today, { today })) };
+      const day = await readDay(today, { today });
       expect((await allTasks()).map(describeTask).sort()).toEqual(
         DAYS.flatMap(model.on).map(describeTask).sort(),
       );
       expect(day.tasks.map(({ position }) => position)).toEqual(model.on(today).map(({ order }) => order));
-      expect([day.leftoverCount, summarizeDay(day, await readStreakBefore(today)).streak]).toEqual([
+      expect([day.leftoverCount, (await readStreakBefore(today)) + day.todayCounts]).toEqual([
         model.leftovers().length,
         model.streak(),
       ]);

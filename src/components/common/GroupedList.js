@@ -1,7 +1,4 @@
-import { createContext, memo, use } from 'react';
 import { View } from 'react-native';
-import useUnchanged from '../../hooks/useUnchanged';
-import { byId } from '../../utils/records';
 import List from './List';
 import Text from './Text';
 
@@ -32,43 +29,22 @@ export const toItems = (groups) =>
     ...rows.map((row, index) => ({ id: row.id, row, frame: frameOf(index, rows) })),
   ]);
 
-// Rows and header come by context, so that a change to one of them does not redraw the list and all its cells.
-const Contents = createContext(null);
-
-const Header = () => use(Contents).header;
-
-function Row({ id }) {
-  const { itemsById, renderRow } = use(Contents);
-  return renderRow(itemsById.get(id).row);
-}
-
-const renderItem = ({ item }) =>
-  item.frame === undefined ? (
-    <Heading title={item.title} detail={item.detail} />
-  ) : (
-    <View className={`overflow-hidden border-x border-b border-line bg-surface ${item.frame}`}>
-      <Row id={item.id} />
-    </View>
-  );
-
-const Outline = memo(function Outline(props) {
+/** A virtualised list in which the rows under each heading share one card. */
+export default function GroupedList({ renderRow, ...props }) {
+  const renderItem = ({ item }) =>
+    item.row ? (
+      <View className={`overflow-hidden border-x border-b border-line bg-surface ${item.frame}`}>
+        {renderRow(item.row)}
+      </View>
+    ) : (
+      <Heading title={item.title} detail={item.detail} />
+    );
   return (
     <List
-      header={Header}
       renderItem={renderItem}
       contentContainerClassName="px-4 pb-36"
       initialNumToRender={SCREENFUL}
       {...props}
     />
-  );
-});
-
-/** A virtualised list in which the rows under each heading share one card. */
-export default function GroupedList({ data, renderRow, header, ...props }) {
-  const outline = useUnchanged(data.map(({ row, ...place }) => place));
-  return (
-    <Contents value={{ itemsById: byId(data), renderRow, header }}>
-      <Outline data={outline} {...props} />
-    </Contents>
   );
 }

@@ -1,12 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import useColors from '../../hooks/useColors';
-import steadyFrame from './steadyFrame';
 
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 
-function LeadCard({ isCompact = false, className = '', children }) {
+export default function LeadCard({ isCompact = false, className = '', children }) {
   const { night, plum } = useColors();
   return (
     <View className={`overflow-hidden rounded-lead bg-night ${isCompact ? 'p-2' : 'p-5'} ${className}`}>
@@ -20,5 +19,3 @@ function LeadCard({ isCompact = false, className = '', children }) {
     </View>
   );
 }
-
-export default steadyFrame(LeadCard);

@@ -1,9 +1,15 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import useEasedNumber from '../../hooks/useEasedNumber';
 
-const Arc = ({ percent, length, ...circle }) =>
-  percent > 0 && <Circle {...circle} strokeDasharray={[(length * percent) / 100, length]} />;
+// The round ends of an empty arc would show as a dot.
+const Arc = ({ percent, length, ...circle }) => (
+  <Circle
+    {...circle}
+    strokeDasharray={[(length * percent) / 100, length]}
+    strokeOpacity={Math.sign(percent)}
+  />
+);
 
 const EasedArc = ({ percent, ...props }) => <Arc percent={useEasedNumber(percent)} {...props} />;
 
@@ -27,24 +33,22 @@ export default function Ring({
 
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <View aria-hidden className="absolute">
-        <Svg width={size} height={size}>
-          <Circle
-            {...circle}
-            stroke={trackColor}
-            strokeWidth={trackThickness}
-            strokeDasharray={isTrackDotted ? [0.1, length / 20 - 0.1] : undefined}
-          />
-          <Filling
-            {...circle}
-            percent={percent}
-            length={length}
-            stroke={color}
-            strokeWidth={thickness}
-            transform={`rotate(-90 ${centre} ${centre})`}
-          />
-        </Svg>
-      </View>
+      <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Circle
+          {...circle}
+          stroke={trackColor}
+          strokeWidth={trackThickness}
+          strokeDasharray={isTrackDotted ? [0.1, length / 20 - 0.1] : undefined}
+        />
+        <Filling
+          {...circle}
+          percent={percent}
+          length={length}
+          stroke={color}
+          strokeWidth={thickness}
+          transform={`rotate(-90 ${centre} ${centre})`}
+        />
+      </Svg>
       {children}
     </View>
   );

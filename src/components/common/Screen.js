@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLocale from '../../hooks/useLocale';
 import IconButton from './IconButton';
-import steadyFrame from './steadyFrame';
 import Text from './Text';
 
 function TabHeader({ title, actions }) {
@@ -37,7 +36,7 @@ function InnerHeader({ title }) {
 }
 
 /** The frame of every screen. One without a `title` has no header. A tab's `actions` go before Settings. */
-function Screen({ title, isTab = false, actions, children }) {
+export default function Screen({ title, isTab = false, actions, children }) {
   const insets = useSafeAreaInsets();
   const Header = isTab ? TabHeader : InnerHeader;
   return (
@@ -51,5 +50,3 @@ function Screen({ title, isTab = false, actions, children }) {
     </View>
   );
 }
-
-export default steadyFrame(Screen);

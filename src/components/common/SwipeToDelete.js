@@ -5,7 +5,6 @@ import { animate, useAnimatedValue } from '../../hooks/useAnimation';
 import { isCovered, useOverlays } from '../../store/overlays';
 import { sidewaysPan } from './gestures';
 import Icon from './Icon';
-import steadyFrame from './steadyFrame';
 
 const DELETE_DISTANCE = 90;
 const OFF_SCREEN = 500;
@@ -14,7 +13,7 @@ const OFF_SCREEN = 500;
 const isUnderSheet = () => isCovered(useOverlays.getState());
 
 /** A row that a swipe to either side deletes. It slides back unless `onDelete` resolves to true. */
-function SwipeToDelete({ icon, onDelete, children }) {
+export default function SwipeToDelete({ icon, onDelete, children }) {
   const shift = useAnimatedValue(0);
   const [isMoved, setIsMoved] = useState(false);
 
@@ -46,5 +45,3 @@ function SwipeToDelete({ icon, onDelete, children }) {
     </GestureDetector>
   );
 }
-
-export default steadyFrame(SwipeToDelete);

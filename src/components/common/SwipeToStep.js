@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { sidewaysPan } from './gestures';
-import steadyFrame from './steadyFrame';
 
 const STEP_DISTANCE = 40;
 
 /** Calls `onStep(1)` for a swipe to the left, and `onStep(-1)` for one to the right. */
-function SwipeToStep({ onStep, ...props }) {
+export default function SwipeToStep({ onStep, ...props }) {
   const pan = sidewaysPan().onEnd(({ translationX }, wasReleased) => {
     if (wasReleased && Math.abs(translationX) > STEP_DISTANCE) onStep(translationX < 0 ? 1 : -1);
   });
@@ -16,5 +15,3 @@ function SwipeToStep({ onStep, ...props }) {
     </GestureDetector>
   );
 }
-
-export default steadyFrame(SwipeToStep);

@@ -8,7 +8,9 @@ import IconButton from '../common/IconButton';
 import LeadCard from '../common/LeadCard';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import DayRing, { describeCount } from './DayRing';
+import DayCount from './DayCount';
+import DayRing from './DayRing';
+import useDay from './useDay';
 import WeekStrip from './WeekStrip';
 
 function DateLine({ day }) {
@@ -38,8 +40,9 @@ function DateButton({ day, onChoose }) {
 }
 
 /** Its line is there without a streak too, so that a first tick does not shift the rows below. */
-function Streak({ count }) {
+function Streak({ before }) {
   const { t } = useLocale();
+  const count = useDay(({ todayCounts }) => (before === undefined ? 0 : before + todayCounts));
   return (
     <View className="flex-row items-center gap-1">
       {count > 0 && <Icon name="flame" size={12} tone="glow" />}
@@ -51,13 +54,12 @@ function Streak({ count }) {
 }
 
 /** `isAway` once it has scrolled out of view, and `PinnedProgress` speaks for it. */
-export default function DayHead({ progress, week, streak, isCelebrating, isAway, onStep, onChoose }) {
+export default function DayHead({ day, streakBefore, isCelebrating, isAway, onStep, onChoose }) {
   const { t } = useLocale();
-  const day = progress.date;
   return (
     <LeadCard isCompact className="gap-1.5">
       <View className="flex-row items-center pl-2 pt-1">
-        <DayRing progress={progress} isCelebrating={isCelebrating} aria-hidden={isAway} />
+        <DayRing isCelebrating={isCelebrating} aria-hidden={isAway} />
         <View className="ml-3 flex-1">
           <View aria-live="polite">
             {isCelebrating ? (
@@ -67,10 +69,8 @@ export default function DayHead({ progress, week, streak, isCelebrating, isAway,
             ) : (
               <DateLine day={day} />
             )}
-            <Text variant="section" tone="white" maxFontSizeMultiplier={1.2} aria-hidden={isAway}>
-              {describeCount(progress, t)}
-            </Text>
-            <Streak count={streak} />
+            <DayCount variant="section" maxFontSizeMultiplier={1.2} aria-hidden={isAway} />
+            <Streak before={streakBefore} />
           </View>
           <DateButton day={day} onChoose={onChoose} />
         </View>
@@ -87,7 +87,7 @@ export default function DayHead({ progress, week, streak, isCelebrating, isAway,
           onPress={() => onStep(1)}
         />
       </View>
-      <WeekStrip day={day} week={week} onStep={onStep} onChoose={onChoose} />
+      <WeekStrip day={day} onStep={onStep} onChoose={onChoose} />
     </LeadCard>
   );
 }

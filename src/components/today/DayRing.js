@@ -5,13 +5,13 @@ import Progress from '../common/Progress';
 import Ring from '../common/Ring';
 import Sparks from '../common/Sparks';
 import Text from '../common/Text';
+import { describeCount } from './DayCount';
+import useDay from './useDay';
 
-export const describeCount = (progress, t) =>
-  t(progress.total === 0 ? 'tasks.nothingToDo' : 'tasks.doneOf', progress);
-
-export default function DayRing({ progress, isCelebrating, isSmall = false, ...props }) {
+export default function DayRing({ isCelebrating, isSmall = false, ...props }) {
   const { t } = useLocale();
   const { glow, veil } = useColors();
+  const progress = useDay((day) => day.progress);
   const percent = dayPercent(progress);
   const percentText = t('common.percent', { percent });
   const size = isSmall ? 26 : 68;

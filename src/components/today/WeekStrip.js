@@ -3,19 +3,22 @@ import { View } from 'react-native';
 import useColors from '../../hooks/useColors';
 import useLocale from '../../hooks/useLocale';
 import useToday from '../../hooks/useToday';
-import { dayOfMonth } from '../../utils/days';
+import { dayOfMonth, mondayOf, weekFrom } from '../../utils/days';
 import { dayPercent, isFinished } from '../../utils/rules/tasks';
 import Icon from '../common/Icon';
 import Ring from '../common/Ring';
 import SwipeToStep from '../common/SwipeToStep';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
+import useDay from './useDay';
 
 // Shape tells the days apart as well as colour: dotted with no tasks, an arc when started, a tick when finished.
-const StripDay = memo(function StripDay({ progress, isChosen, isToday, onChoose }) {
+const StripDay = memo(function StripDay({ place, isChosen, onChoose }) {
   const { t, format } = useLocale();
   const colors = useColors();
+  const progress = useDay(({ week }) => week[place]);
   const { date, doneCount, total } = progress;
+  const isToday = date === useToday();
   const status = total === 0 ? t('tasks.none') : t('tasks.doneOf', { doneCount, total });
 
   return (
@@ -51,18 +54,11 @@ const StripDay = memo(function StripDay({ progress, isChosen, isToday, onChoose 
   );
 });
 
-export default function WeekStrip({ day, week, onStep, onChoose }) {
-  const today = useToday();
+export default function WeekStrip({ day, onStep, onChoose }) {
   return (
     <SwipeToStep onStep={(weeks) => onStep(7 * weeks)} className="flex-row">
-      {week.map((progress) => (
-        <StripDay
-          key={progress.date}
-          progress={progress}
-          isChosen={progress.date === day}
-          isToday={progress.date === today}
-          onChoose={onChoose}
-        />
+      {weekFrom(mondayOf(day)).map((date, place) => (
+        <StripDay key={place} place={place} isChosen={date === day} onChoose={onChoose} />
       ))}
     </SwipeToStep>
   );

@@ -1,56 +1,47 @@
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
-import { useMoment } from '../../store/moment';
-import { summarizeDay } from '../../utils/rules/tasks';
-import { arrangeDay } from '../../utils/rules/wholeDay';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import GroupedList, { SCREENFUL, toItems } from '../common/GroupedList';
-import TaskRow from '../tasks/TaskRow';
-import AgendaRow from './AgendaRow';
 import DayHead from './DayHead';
 import DayNotices from './DayNotices';
+import DayRow from './DayRow';
 import PinnedProgress from './PinnedProgress';
 import useCelebration from './useCelebration';
+import useDay from './useDay';
 import useRevealedTask from './useRevealedTask';
 
 // By here the head's first line, where the celebration is written, starts to leave the screen.
 const HEAD_LEAVES_AT = 20;
 
-/** The day is drawn from one set of replies, so a date, its rows and its figures always belong together. */
-export default function WholeDay({ contents, streakBefore, onStep, onChoose, onAdd }) {
+export default function WholeDay({ day, streakBefore, onStep, onChoose, onAdd }) {
   const { t } = useLocale();
-  const time = useMoment((moment) => moment.time);
   const [isScrolled, setIsScrolled] = useState(false);
+  const isCelebrating = useCelebration();
+  const hasTasks = useDay(({ progress }) => progress.total > 0);
 
-  const summary = summarizeDay(contents, streakBefore);
-  const isCelebrating = useCelebration(summary.progress);
-  const { sections, nextId } = arrangeDay(contents, { today: contents.today, time });
-  const items = toItems(
-    sections.map((section) => ({ ...section, title: t(`tasks.sections.${section.id}`) })),
-  );
+  const groups = useDay(({ sections }) => sections).map(({ id, rowIds }) => ({
+    id,
+    title: t(`tasks.sections.${id}`),
+    rows: rowIds.map((rowId) => ({ id: rowId })),
+  }));
+  const items = toItems(groups);
   // Another day's first paint does not wait for the rows that are out of sight.
-  const shown = useDeferredValue(contents.day) === contents.day ? items : items.slice(0, SCREENFUL);
-  const { revealedId, hiddenCount, showAll, listProps } = useRevealedTask(shown, contents.day);
-
-  const renderRow = ({ id, kind, item }) =>
-    kind === 'task' ? (
-      <TaskRow task={item} isNext={id === nextId} isHighlighted={id === revealedId} />
-    ) : (
-      <AgendaRow kind={kind} item={item} isNext={id === nextId} />
-    );
+  const shown = useDeferredValue(day) === day ? items : items.slice(0, SCREENFUL);
+  const { revealedId, hiddenCount, showAll, listProps } = useRevealedTask(shown, day);
 
   const header = (
     <View className="gap-2">
       <DayHead
-        {...summary}
+        day={day}
+        streakBefore={streakBefore}
         isCelebrating={isCelebrating && !isScrolled}
         isAway={isScrolled}
         onStep={onStep}
         onChoose={onChoose}
       />
-      <DayNotices leftoverCount={contents.leftoverCount} />
+      <DayNotices />
       {hiddenCount > 0 && (
         <Button kind="soft" title={t('tasks.showEarlier')} onPress={showAll} className="mb-2" />
       )}
@@ -68,12 +59,12 @@ export default function WholeDay({ contents, streakBefore, onStep, onChoose, onA
     <>
       <GroupedList
         {...listProps}
-        renderRow={renderRow}
+        renderRow={({ id }) => <DayRow id={id} isHighlighted={id === revealedId} />}
         header={header}
-        ListFooterComponent={contents.tasks.length === 0 ? noTasks : null}
+        ListFooterComponent={hasTasks ? null : noTasks}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > HEAD_LEAVES_AT)}
       />
-      {isScrolled && <PinnedProgress progress={summary.progress} isCelebrating={isCelebrating} />}
+      {isScrolled && <PinnedProgress isCelebrating={isCelebrating} />}
     </>
   );
 }

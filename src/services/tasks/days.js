@@ -1,4 +1,4 @@
-// What Today and the dashboard read. They are apart so that a tick reads only its own day again.
+// What Today and the dashboard read. They are apart so that a tick needs only one statement run again.
 import { defineQuery } from '../../store/database';
 import { mondayOf, sundayOf, weekFrom } from '../../utils/days';
 import { groupRows } from '../../utils/records';
@@ -7,26 +7,28 @@ import { countLeftovers } from './leftovers';
 import { selectTasks } from './range';
 import { TASK_ROWS, TASKS } from './topics';
 
-/** For each day of the week, how many tasks it has and how many are done. */
-export async function selectWeekProgress(db, monday) {
+async function selectWeek(db, monday) {
   const tasksByDay = groupRows(await selectTasks(db, monday, sundayOf(monday)), 'date');
-  return weekFrom(monday).map((date) => progressOf(date, tasksByDay.get(date) ?? []));
+  const tasksOn = (date) => tasksByDay.get(date) ?? [];
+  return { tasksOn, week: weekFrom(monday).map((date) => progressOf(date, tasksOn(date))) };
 }
 
-export const readDayTasks = defineQuery(TASK_ROWS, async (db, day) => ({
-  day,
-  tasks: await selectTasks(db, day, day),
-}));
+/** For each day of the week, how many tasks it has and how many are done. */
+export const selectWeekProgress = async (db, monday) => (await selectWeek(db, monday)).week;
 
-/** A tick may outdate what this says of `day` itself, so `summarizeDay` takes that from the day's tasks. */
-export const readOtherDays = defineQuery(TASKS, async (db, day, { today }) => {
-  const [week, { todayCounts }, leftoverCount] = await Promise.all([
-    selectWeekProgress(db, mondayOf(day)),
+export const readDay = defineQuery(TASKS, async (db, day, { today }) => {
+  const [{ tasksOn, week }, { todayCounts }, leftoverCount] = await Promise.all([
+    selectWeek(db, mondayOf(day)),
     db.first('SELECT EXISTS (SELECT 1 FROM tasks WHERE date = ? AND done = 1) AS todayCounts', today),
     day === today ? countLeftovers(db, today) : 0,
   ]);
-  return { today, week, todayCounts, leftoverCount };
+  return { day, today, tasks: tasksOn(day), week, todayCounts, leftoverCount };
 });
+
+/** The columns that a tick changes, which `composeDay` lays over the reply of `readDay`. */
+export const readTicks = defineQuery(TASK_ROWS, async (db, day) => ({
+  ticks: await db.all('SELECT id, done, snoozedUntil FROM tasks WHERE date = ?', day),
+}));
 
 /** What was done when the day came into view. No write reads it again, so a ticked row holds its place. */
 export const readDoneOnArrival = defineQuery(['foreground'], async (db, day) => {

@@ -52,16 +52,3 @@ export function withFields(task, fields) {
     ? changed
     : { ...changed, snoozedUntil: null };
 }
-
-/** The figures at the head of a day. Today joins the streak with its first tick, and cannot break it. */
-export function summarizeDay({ day, today, tasks, week, todayCounts }, streakBefore) {
-  const progress = progressOf(day, tasks);
-  return {
-    progress,
-    week: week.map((other) => (other.date === day ? progress : other)),
-    streak:
-      streakBefore === undefined
-        ? 0
-        : streakBefore + (day === today ? Math.min(1, progress.doneCount) : todayCounts),
-  };
-}
