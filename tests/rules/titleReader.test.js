@@ -48,6 +48,20 @@ const READ = {
     'Bins every other Monday': 'Bins | 01-11 | 2 week 1',
     'Rent on the 1st of every month': 'Rent | 02-01 | 1 month',
     'Boiler every year on 15 March': 'Boiler | 03-15 | 1 year',
+    'Dentist Friday: 2pm': 'Dentist | 01-08 | 14:00',
+    'Dentist Friday – 14:00': 'Dentist | 01-08 | 14:00',
+    'Dentist Fri 15 Jan': 'Dentist | 01-15',
+    'Dentist this Wednesday 4pm': 'Dentist | 01-06 | 16:00',
+    'Call at 8 tonight': 'Call | 01-06 | 20:00',
+    'Call tomorrow morning 9am': 'Call | 01-07 | 09:00',
+    'Gym today at 6': 'Gym | 01-06 | 18:00',
+    'Go to bed at 10:30': 'Go to bed | 01-06 | 22:30',
+    'Meet Jo for dinner at 7': 'Meet Jo for dinner | 01-06 | 19:00',
+    'Oven in half an hour': 'Oven | 01-06 | 10:30',
+    'Stand-up every Monday-Friday': 'Stand-up | 01-06 | 1 week 12345',
+    'Work every Tuesday – Thursday': 'Work | 01-06 | 1 week 234',
+    'Gym every Monday/Thursday': 'Gym | 01-07 | 1 week 14',
+    'Rent 1st every month': 'Rent | 02-01 | 1 month',
   },
   fr: {
     'Piscine demain 18h30': 'Piscine | 01-07 | 18:30',
@@ -71,6 +85,16 @@ const READ = {
     'Arroser tous les 3 jours': 'Arroser | 01-06 | 3 day',
     'Loyer tous les 1er du mois': 'Loyer | 02-01 | 1 month',
     'Ramonage tous les ans': 'Ramonage | 01-06 | 1 year',
+    'Appeler Sam 14h': 'Appeler Sam | 01-06 | 14:00',
+    'Appeler ce soir à 20h': 'Appeler | 01-06 | 20:00',
+    'Appeler vendredi soir à 19:30': 'Appeler | 01-08 | 19:30',
+    'Dentiste vendredi : 14h': 'Dentiste | 01-08 | 14:00',
+    'Dîner samedi 8h': 'Dîner | 01-09 | 20:00',
+    'Cachet tous les soirs à 21:00': 'Cachet | 01-06 | 21:00 | 1 day',
+    'Cachet tout les jours 8h': 'Cachet | 01-07 | 08:00 | 1 day',
+    'Sport chaque lundi-vendredi': 'Sport | 01-06 | 1 week 12345',
+    'Sport toutes les 2 semaines le lundi': 'Sport | 01-11 | 2 week 1',
+    'Dentiste demain aprem 15h': 'Dentiste | 01-07 | 15:00',
   },
 };
 
@@ -92,6 +116,23 @@ const IN_DOUBT = {
     'Party Christmas Eve 7pm',
     'Pay last day every month',
     'Feed every night at 2',
+    'Call tomorrow morning',
+    'Call tomorrow morning 7pm',
+    'Tomorrow dentist 2pm',
+    'Meeting on Monday with Bob at 11',
+    'Dentist (tomorrow) 2pm',
+    'Dentist 15 March 27',
+    'Pills every day for 7 days at 8am',
+    'Club every 3rd Thursday',
+    'Dentist 6 monthly',
+    'Bins fortnightly on Tuesday',
+    'Meeting 2 - 3pm',
+    'Prep dinner at 11',
+    'Study 6h',
+    'Lose 5 kg in 2 months',
+    'Dilute at 1:20',
+    'Chase invoice dated 15 December',
+    'Swap Monday with Tuesday',
   ],
   fr: [
     'Demain 14h',
@@ -99,7 +140,14 @@ const IN_DOUBT = {
     'Véto 12/03 14h',
     'Véto la semaine prochaine 14h',
     'Impôts le 32',
-    'Dentiste demain aprem 15h',
+    'Demain dentiste 14h',
+    'Dentiste jeu. 14h',
+    'Dentiste à 3h',
+    'Cachet une fois par jour à 8h',
+    'Club chaque 2e mardi',
+    'Congés 3 - 5 mars',
+    'Faire mariner le poulet 12h',
+    'Répondre au mail reçu lundi',
     'Dentiste mardi en 8 à 15h',
   ],
 };
@@ -200,4 +248,10 @@ describe.each(['en', 'fr'])('in %s', (language) => {
 
 test('a time alone stays on the day that the form was opened for', () => {
   expect(outline(read('en', 'Stretch 7am', { day: '2027-01-09' }))).toBe('Stretch | 01-09 | 07:00');
+});
+
+test('a day of the month stays text when the date that was set by hand is another', () => {
+  const readOn = (date) => read('en', 'Rent every 15th', {}, { date });
+  expect(readOn('2027-02-10')).toBeNull();
+  expect(outline(readOn('2027-02-15'))).toBe('Rent | 02-15 | 1 month');
 });

@@ -60,6 +60,21 @@ test('a field that was set by hand wins, and its words stay', async () => {
   expect(stored()).toEqual([['Call tomorrow', '2027-01-09', '14:00', 0]]);
 });
 
+test('the next task starts on the day that was chosen, and its title can name another', async () => {
+  await typeNew('Market');
+  await press('Saturday');
+  await press('Save and add another');
+  type('Title', 'Wash');
+  await press('Save and add another');
+  type('Title', 'Call tomorrow');
+  await press('Save');
+  expect(stored().map(([title, date]) => `${title} ${date}`)).toEqual([
+    'Market 2027-01-09',
+    'Wash 2027-01-09',
+    'Call 2027-01-07',
+  ]);
+});
+
 test('editing never reads the title', async () => {
   await launchWith(['Call']);
   await chooseOption('Call', 'Edit');

@@ -30,7 +30,7 @@ export default function TaskForm({ opened, day }) {
   const save = () => (form.isStartedOver ? router.back() : form.submit(closeForm));
 
   function startOver(saved) {
-    form.startOver({ ...BLANK_TASK, ...(form.draft.date && { date: form.draft.date }) }, 'title');
+    form.startOver({ ...BLANK_TASK, day: form.draft.date || form.draft.day }, 'title');
     if (saved) {
       postToast({
         message: t('tasks.added', { title: saved.title, day: format.theDay(today, saved.date) }),

@@ -32,11 +32,11 @@ export function scopesOf(rule, before) {
 
 /**
  * A draft has a `date`, `time`, `repeat` or `reminderMin` only once it is set by hand. This fills in the rest:
- * from the title while `readsTitle`, or else with the defaults. `context` is that of `readTitle`.
+ * from the title while `readsTitle`, or else with the defaults, among them its `day`. `context` is for `readTitle`.
  */
-export function completeDraft({ readsTitle, until, ...draft }, context) {
-  const reading = readsTitle ? readTitle(draft.title, context, draft) : null;
-  const task = { date: context.day, time: '', repeat: null, ...draft, ...reading?.fields };
+export function completeDraft({ readsTitle, until, day, ...draft }, context) {
+  const reading = readsTitle ? readTitle(draft.title, { ...context, day }, draft) : null;
+  const task = { date: day, time: '', repeat: null, ...draft, ...reading?.fields };
   if (until && reading?.fields.repeat) task.repeat = { ...task.repeat, until };
   return { ...task, reminderMin: reminderFor(task.time, draft.reminderMin), wasRead: reading !== null };
 }

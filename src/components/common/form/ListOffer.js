@@ -2,17 +2,11 @@ import useLocale from '../../../hooks/useLocale';
 import Button from '../Button';
 import Reading from './Reading';
 
-const PREVIEWED_ITEMS = 10;
-
 /** Offers to add each of the `items` of a pasted list by itself. */
 export default function ListOffer({ items, wordingOf = String, label, onAccept, onDecline }) {
   const { t } = useLocale();
   return (
-    <Reading
-      title={t('common.onePerLine')}
-      text={items.slice(0, PREVIEWED_ITEMS).map(wordingOf).join(' · ')}
-      onDecline={onDecline}
-    >
+    <Reading title={t('common.onePerLine')} text={items.map(wordingOf).join(' · ')} onDecline={onDecline}>
       <Button kind="text" title={label} onPress={onAccept} className="-mr-4 max-w-32" />
     </Reading>
   );

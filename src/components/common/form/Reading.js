@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import useLocale from '../../../hooks/useLocale';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -14,9 +14,9 @@ export default function Reading({ title, text, onDecline, children }) {
         <Text variant="strong" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="note" numberOfLines={3}>
-          {text}
-        </Text>
+        <ScrollView nestedScrollEnabled className="max-h-24">
+          <Text variant="note">{text}</Text>
+        </ScrollView>
       </View>
       {children}
       <IconButton icon="close" tone="muted" label={t('common.keepAsText')} onPress={onDecline} />

@@ -6,22 +6,19 @@ import {
   asUtcDate,
   fromUtcDate,
   isDay,
-  isTime,
   lastOfMonth,
   MINUTE_MS,
   weekdayAfter,
   weekdayOf,
 } from '../../days';
 import { MONDAY_TO_FRIDAY, onePeriodAfter, REPEAT_UNITS } from '../repeat';
+import { CLOCKS, twoDigits } from './clocks';
+import { rankIn } from './patterns';
 
 // The longest waits: for a 29 February, in years, and for a 31st, in months.
 const TRIES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 const WEEKEND = '67';
-
-const twoDigits = (number) => String(number).padStart(2, '0');
-
-/** The place, from 1, of the pattern in `list` that `word` is. */
-const rankIn = (list, word) => list.findIndex((source) => new RegExp(`^(?:${source})s?$`).test(word)) + 1;
+const WHOLE_WEEK = MONDAY_TO_FRIDAY + WEEKEND;
 
 const countOf = (word = '1', table) => (/^\d/.test(word) ? Number(word) : rankIn(table.numbers, word));
 
@@ -48,16 +45,7 @@ function dated(date, weekday, table) {
   return isDay(date) && (!weekday || rankIn(table.weekdays, weekday) === weekdayOf(date)) && { date };
 }
 
-function clockTime(hour, minute = 0) {
-  const time = `${twoDigits(hour)}:${twoDigits(minute)}`;
-  return isTime(time) && { time };
-}
-
-const morning = ({ hour, minute }) => hour <= 12 && clockTime(hour % 12, minute);
-
-const afternoon = ({ hour, minute }) => hour > 0 && clockTime(hour < 12 ? Number(hour) + 12 : hour, minute);
-
-const daily = (clock) => clock && { ...clock, repeat: { unit: 'day' } };
+const everyOf = ({ count, other }, table) => (other ? 2 : countOf(count, table));
 
 const onWeekdays = (weekdays, every = 1) => ({
   repeat: { unit: 'week', every, weekdays },
@@ -66,60 +54,46 @@ const onWeekdays = (weekdays, every = 1) => ({
 });
 
 export const MEANINGS = {
-  date: {
-    today: (_groups, { today }) => ({ date: today }),
-    tomorrow: (_groups, { today }) => ({ date: addDays(today, 1) }),
-    dayAfterTomorrow: (_groups, { today }) => ({ date: addDays(today, 2) }),
-    weekday: ({ weekday }, { today, table }) => ({
-      date: weekdayAfter(today, rankIn(table.weekdays, weekday)),
-    }),
-    periodsAhead: ({ count, unit }, { today, table }) =>
-      dated(onePeriodAfter(today, { unit: unitOf(unit, table), every: countOf(count, table) })),
-    dayOfYear: ({ weekday, number, month, year }, { today, table }) =>
-      dated(nextDayOfYear(today, number, rankIn(table.months, month), year), weekday, table),
-    dayOfMonth: ({ weekday, number }, { today, table }) =>
-      dated(nextDayOfMonth(today, number), weekday, table),
-    figures: ({ first, second, year }, { today, isDayFirst }) =>
-      dated(
-        isDayFirst ? nextDayOfYear(today, first, second, year) : nextDayOfYear(today, second, first, year),
-      ),
+  today: (_groups, { today }) => ({ date: today }),
+  tomorrow: (_groups, { today }) => ({ date: addDays(today, 1) }),
+  dayAfterTomorrow: (_groups, { today }) => ({ date: addDays(today, 2) }),
+  weekday: ({ weekday, mayBeToday }, { today, table }) => ({
+    date: weekdayAfter(addDays(today, mayBeToday ? -1 : 0), rankIn(table.weekdays, weekday)),
+  }),
+  periodsAhead: ({ count, unit }, { today, table }) =>
+    dated(onePeriodAfter(today, { unit: unitOf(unit, table), every: countOf(count, table) })),
+  dayOfYear: ({ weekday, number, month, year }, { today, table }) =>
+    dated(nextDayOfYear(today, number, rankIn(table.months, month), year), weekday, table),
+  dayOfMonth: ({ weekday, number }, { today, table }) => dated(nextDayOfMonth(today, number), weekday, table),
+  figures: ({ first, second, year }, { today, isDayFirst }) =>
+    dated(isDayFirst ? nextDayOfYear(today, first, second, year) : nextDayOfYear(today, second, first, year)),
+
+  ...CLOCKS,
+  timeAhead({ hours = '0', half, minutes = half ? '30' : '0' }, { today, time: now, table }) {
+    const aheadMs = (60 * countOf(hours, table) + countOf(minutes, table)) * MINUTE_MS;
+    const { day, time } = fromUtcDate(new Date(asUtcDate(today, now).getTime() + aheadMs));
+    return aheadMs > 0 && { date: day, time };
   },
 
-  time: {
-    noon: () => clockTime(12),
-    morning,
-    afternoon,
-    everyMorning: (groups) => daily(morning(groups)),
-    everyEvening: (groups) => daily(afternoon(groups)),
-    fullClock: ({ hour, minute }) => clockTime(hour, minute),
-    // Nobody means three in the night by "at 3", or breakfast time by "dinner at 8".
-    halfClock({ hour, minute }, { table, wholeText }) {
-      const isLate =
-        table.evening.test(wholeText) || (hour <= table.lastAfternoonHour && !table.dawn.test(wholeText));
-      return clockTime(isLate ? (hour % 12) + 12 : hour, minute);
-    },
-    timeAhead({ hours = '0', minutes = '0' }, { today, time: now, table }) {
-      const aheadMs = (60 * countOf(hours, table) + countOf(minutes, table)) * MINUTE_MS;
-      const { day, time } = fromUtcDate(new Date(asUtcDate(today, now).getTime() + aheadMs));
-      return aheadMs > 0 && { date: day, time };
-    },
+  everyDay: () => ({ repeat: { unit: 'day' } }),
+  everyPeriod(groups, { table }) {
+    const every = everyOf(groups, table);
+    return every > 0 && { repeat: { unit: unitOf(groups.unit, table), every } };
   },
-
-  repeat: {
-    everyPeriod({ count, other, unit }, { table }) {
-      const every = other ? 2 : countOf(count, table);
-      return every > 0 && { repeat: { unit: unitOf(unit, table), every } };
-    },
-    workingDays: () => onWeekdays(MONDAY_TO_FRIDAY),
-    weekends: () => onWeekdays(WEEKEND),
-    namedWeekdays({ names, other }, { table }) {
-      const ranks = names.split(/[ ,]/).map((name) => rankIn(table.weekdays, name));
-      return onWeekdays([...new Set(ranks.filter(Boolean))].sort().join(''), other ? 2 : 1);
-    },
-    everyDayOfMonth({ number }) {
-      if (number === '31') return { repeat: { unit: 'month', monthly: 'lastDay' }, firstFrom: lastOfMonth };
-      const firstFrom = (day) => nextDayOfMonth(day, number);
-      return number > 0 && number < 31 && { repeat: { unit: 'month' }, firstFrom };
-    },
+  workingDays: () => onWeekdays(MONDAY_TO_FRIDAY),
+  weekends: () => onWeekdays(WEEKEND),
+  namedWeekdays(groups, { table }) {
+    const ranks = groups.names.split(/\W+/).map((name) => rankIn(table.weekdays, name));
+    const every = everyOf(groups, table);
+    return every > 0 && onWeekdays([...new Set(ranks.filter(Boolean))].sort().join(''), every);
+  },
+  spanOfWeekdays({ from, to }, { table }) {
+    const [first, last] = [from, to].map((name) => rankIn(table.weekdays, name));
+    return first < last && onWeekdays(WHOLE_WEEK.slice(first - 1, last));
+  },
+  everyDayOfMonth({ number }) {
+    if (number === '31') return { repeat: { unit: 'month', monthly: 'lastDay' }, firstFrom: lastOfMonth };
+    const firstFrom = (day) => nextDayOfMonth(day, number);
+    return number > 0 && number < 31 && { repeat: { unit: 'month' }, firstFrom };
   },
 };
