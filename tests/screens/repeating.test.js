@@ -212,6 +212,42 @@ describe('editing', () => {
     expect(await rowsOn('01-07')).toEqual(['B, 15:00, repeats']);
   });
 
+  test('a time that is passed on to later ones brings its reminder', async () => {
+    await launchWith([['A', DAILY]]);
+    await edit('A', 'Only this one', () => pick('Time', '15:00'));
+    await edit('A', 'This and later ones', () => pick('Time', '16:00'));
+    expect(tray.pending()[1]).toMatchObject({ at: '2027-01-07T15:00:00.000Z' });
+  });
+
+  test('a note for later ones leaves a day its own', async () => {
+    await launchWith([['A', DAILY]], { url: '/?date=2027-01-08' });
+    await edit('A', 'Only this one', () => type('Note', 'Fasting'));
+    await press('Go to today');
+    await edit('A', 'This and later ones', () => type('Note', 'With food'));
+    expect(disk.rows('SELECT note FROM tasks')).toEqual([{ note: 'Fasting' }]);
+  });
+
+  test('a done task that starts repeating from tomorrow stays done today', async () => {
+    await launchWith(['A']);
+    await tick('A');
+    await chooseOption('A', 'Edit');
+    await press('Tomorrow');
+    await press('Repeat, Never');
+    await choose('Daily');
+    await press('Done');
+    await press('Save');
+    expect(disk.rows('SELECT date, done FROM tasks')).toEqual([{ date: '2027-01-06', done: 1 }]);
+    expect(await countsOn('01-06', '01-07')).toEqual([1, 1]);
+  });
+
+  test('the form does not promise a ring on a skipped day', async () => {
+    await launchWith([['A', { ...DAILY, time: '08:00', reminderMin: 0 }]], { url: '/?date=2027-01-07' });
+    await chooseOption('A', 'Skip');
+    await press('Go to today');
+    await chooseOption('A', 'Edit');
+    expect(screen.getByText(/^Rings .*Jan 8/)).toBeVisible();
+  });
+
   test('every Thursday becomes every Friday with its date', async () => {
     await launchWith([['A', { repeat: { unit: 'week', weekdays: '4' } }]], { url: '/?date=2027-01-07' });
     await edit('A', 'This and later ones', () => pick('Date', '2027-01-08'));
@@ -263,6 +299,24 @@ describe('options', () => {
     await launchWith([['A', DAILY]]);
     await chooseOption('A', 'Move to tomorrow');
     expect(await countsOn('01-06', '01-07', '01-08')).toEqual([0, 1, 1]);
+  });
+
+  test('moving it back leaves tomorrow its own', async () => {
+    await launchWith([['A', DAILY]]);
+    await edit('A', 'Only this one', () => pick('Time', '15:00'));
+    await chooseOption('A', 'Move to tomorrow');
+    await press('Next day');
+    await chooseOption('A', 'Move to today');
+    expect(await rowsOn('01-07')).toEqual(['A, repeats']);
+    expect(await rowsOn('01-06')).toEqual([expect.stringMatching(/^A, 15:00/)]);
+  });
+
+  test('a dose that changes tomorrow is not replaced by today’s', async () => {
+    await launchWith([['One pill', DAILY]], { url: '/?date=2027-01-07' });
+    await edit('One pill', 'This and later ones', () => type('Title', 'Two pills'));
+    await press('Go to today');
+    await chooseOption('One pill', 'Move to tomorrow');
+    expect(await rowsOn('01-07')).toEqual(['Two pills, repeats']);
   });
 
   test('"Stop repeating" keeps the past and today, with Undo', async () => {

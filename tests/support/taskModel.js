@@ -27,6 +27,9 @@ export function createModel(today) {
     series.dueDays = series.dueDays.concat(
       DAYS.filter((day) => day >= start && dayGap(start, day) % series.every === 0),
     );
+    for (const day of DAYS.filter((each) => each >= start)) {
+      series.detailsOn[day] = { title: series.title, time: series.time };
+    }
     const isFree = (day) => day >= start && !memberOn(series, day) && !series.leftDays.includes(day);
     for (const day of series.dueDays.filter(isFree)) occur(series, day);
   }
@@ -44,10 +47,17 @@ export function createModel(today) {
     const { series } = task;
     if (!series) return Object.assign(task, { date, order: ++model.lastOrder });
     const there = memberOn(series, date);
-    if (there?.isTouched) return takeOff(task);
+    if (there && (there.isTouched || !task.isTouched)) return takeOff(task);
     drop((other) => other === there);
-    series.leftDays.push(task.date);
+    const from = task.date;
     Object.assign(task, { date, isTouched: true });
+    const goesBack = date < from && series.dueDays.includes(date) && series.leftDays.includes(date);
+    if (!goesBack) series.leftDays.push(from);
+    else if (series.dueDays.includes(from) && !series.leftDays.includes(from)) {
+      occur(series, from);
+      Object.assign(memberOn(series, from), series.detailsOn[from]);
+      memberOn(series, from).isTouched = series.until !== NEVER && from === series.dueDays.at(-1);
+    }
   }
 
   function untickAfterDone(task) {
@@ -86,7 +96,8 @@ export function createModel(today) {
     add(_task, { title, date, time, repeat }) {
       const order = ++model.lastOrder;
       if (repeat) {
-        unroll({ ...repeat, title, time, order, start: date, until: NEVER, dueDays: [], leftDays: [] }, date);
+        const days = { start: date, until: NEVER, dueDays: [], leftDays: [], detailsOn: {} };
+        unroll({ ...repeat, title, time, order, ...days }, date);
       } else model.tasks.push({ title, date, time, order, done: false, series: null });
     },
     tick(task) {
@@ -99,6 +110,7 @@ export function createModel(today) {
     editOne: (task, { title, time }) => Object.assign(task, { title, time, isTouched: true }),
     renameLater({ series, date }, { title }) {
       series.title = title;
+      for (const [day, details] of Object.entries(series.detailsOn)) if (day >= date) details.title = title;
       for (const task of membersOf(series)) {
         if (!task.done && (series.afterDone || task.date >= date)) task.title = title;
       }
@@ -115,9 +127,10 @@ export function createModel(today) {
       });
       unroll(series, date);
     },
-    stop({ series, date }) {
+    stop({ series, date, done }) {
       const eve = [model.today, addDays(date, -1)].sort()[1];
-      const end = (series.afterDone ? series.start : series.dueDays[0]) <= eve ? eve : [eve, date].sort()[1];
+      const kept = (series.afterDone ? series.start : series.dueDays[0]) <= eve ? eve : [eve, date].sort()[1];
+      const end = series.afterDone && done ? model.today : kept;
       series.until = [series.until, end].sort()[0];
       series.dueDays = series.dueDays.filter((day) => day <= end);
       drop((task) => task.series === series && !task.done && task.date > end);

@@ -21,7 +21,10 @@ function nearestTasks({ date, time, reminderMin, keepsReminding, repeat }, opene
 
   const rule = ruleFrom(date, repeat, opened?.rule);
   const occursOnDate = keepsRhythm(rule, opened?.rule) || firstRepeats(rule, 1)[0] === date;
-  const later = firstRepeats(rule, 2, laterOf(today, addDays(date, 1)));
+  const silentDays = opened?.silentDays ?? [];
+  const later = firstRepeats(rule, 2 + silentDays.length, laterOf(today, addDays(date, 1))).filter(
+    (day) => !silentDays.includes(day),
+  );
   return [...(occursOnDate ? [task] : []), ...later.map((day) => placedOn(day, { ...task, ...UNTOUCHED }))];
 }
 

@@ -24,7 +24,7 @@ const toDraft = (task) => ({
 export default function useTaskForm(opened, day) {
   const { language, format } = useLocale();
   const { today, time } = useMoment();
-  const context = { language, isDayFirst: format.isDayFirst(), today, time };
+  const context = { language, isDayFirst: format.isDayFirst(), today, time, day };
 
   function outcomeOf(draft) {
     const titles = draft.readsTitle ? listItems(draft.title) : null;
@@ -41,6 +41,6 @@ export default function useTaskForm(opened, day) {
     return saveTask(task, opened, (scopes) => askScope('save', opened.title, scopes));
   }
 
-  const form = useForm(opened ? toDraft(opened) : { ...BLANK_TASK, day }, save);
+  const form = useForm(opened ? toDraft(opened) : BLANK_TASK, save);
   return { form, ...outcomeOf(form.draft) };
 }

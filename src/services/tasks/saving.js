@@ -5,16 +5,8 @@ import { readZone } from '../../utils/clock';
 import { addDays, laterOf } from '../../utils/days';
 import { placedOn, ruleOn, UNTOUCHED, withDetails } from '../../utils/rules/occurrences';
 import { firstRepeats } from '../../utils/rules/repeat';
-import {
-  begin,
-  changeDetails,
-  changeRhythm,
-  countsFromDone,
-  endAfter,
-  holdsDay,
-  store,
-  vacate,
-} from '../../utils/rules/series';
+import { countsFromDone, endAfter, holdsDay, relocate, store, vacate } from '../../utils/rules/series';
+import { begin, changeDetails, changeRhythm } from '../../utils/rules/seriesChanges';
 import { keepsRhythm, scopesOf } from '../../utils/rules/taskDraft';
 import { withFields } from '../../utils/rules/tasks';
 import { applyChangeSets, edit } from '../changeSets';
@@ -26,10 +18,12 @@ import { takePositions } from './positions';
 import { emptySeries, selectWithSeries, seriesEdits } from './storedSeries';
 import { TASKS } from './topics';
 
-/** A task for its form, with the `rule` by which it repeats, or null. */
+/** A task for its form, with the `rule` by which it repeats, or null, and the `silentDays` of its series. */
 export const readTask = defineQuery([], async (db, id) => {
   const { task, series } = await selectWithSeries(db, id);
-  return task && { ...task, rule: series && ruleOn(task.date, series.parts) };
+  const silent = series ? [...series.skipped, ...series.stored.filter(({ done }) => done)] : [];
+  const rule = task && series && ruleOn(task.date, series.parts);
+  return task && { ...task, rule, silentDays: silent.map(({ date }) => date) };
 });
 
 // A plan is { edits, saved }, where `saved` is the task to show afterwards.
@@ -56,7 +50,10 @@ function planOnlyThis({ task, series }, form) {
   const isMoved = form.date !== task.date;
   if (isMoved && holdsDay(series, form.date)) throw new InvalidDraftError({ date: { key: 'dayHasTask' } });
   const saved = placedOn(form.date, edited(task, form));
-  return { edits: seriesEdits(series, store(isMoved ? vacate(series, task) : series, saved)), saved };
+  return {
+    edits: seriesEdits(series, isMoved ? relocate(series, task, saved) : store(series, saved)),
+    saved,
+  };
 }
 
 function planThisAndLater({ task, series }, form) {
@@ -69,7 +66,11 @@ function planThisAndLater({ task, series }, form) {
   }
   // A series is of one kind, so this one ends, and the task goes on without it.
   const ended = endAfter(vacate(series, task), addDays(task.date, -1));
-  const single = { ...(task.done ? task : edited(task, form)), id: randomUUID(), seriesId: null };
+  const single = {
+    ...(task.done && form.rule ? task : edited(task, form)),
+    id: randomUUID(),
+    seriesId: null,
+  };
   const { edits, saved } = planFromScratch(null, single, form);
   return { edits: [...seriesEdits(series, ended), ...edits], saved };
 }
@@ -78,11 +79,15 @@ async function planEdit(db, id, form, scope) {
   const found = await selectWithSeries(db, id, form.date);
   const { task, series } = found;
   if (!task) throw new ExplainedError('failures.gone');
-  const movesAhead = scope === 'one' && form.date > laterOf(task.date, readMoment().today);
-  if (task.done && movesAhead) throw new InvalidDraftError({ date: { key: 'doneStays' } });
+  // What is done cannot lie ahead, though its repeat may start there.
+  const staysBehind = task.done && form.date > laterOf(task.date, readMoment().today);
+  if (staysBehind && (scope === 'one' || !form.rule)) {
+    throw new InvalidDraftError({ date: { key: 'doneStays' } });
+  }
   if (series) return (scope === 'one' ? planOnlyThis : planThisAndLater)(found, form);
-  const position = form.date === task.date ? task.position : await takePositions(db, 1);
-  return planFromScratch(task, { ...edited(task, form), position }, form);
+  const date = staysBehind ? task.date : form.date;
+  const position = date === task.date ? task.position : await takePositions(db, 1);
+  return planFromScratch(task, { ...edited(task, { ...form, date }), position }, form);
 }
 
 /**

@@ -32,9 +32,11 @@ export function scopesOf(rule, before) {
 
 /**
  * A draft has a `date`, `time`, `repeat` or `reminderMin` only once it is set by hand. This fills in the rest:
- * from the title while `readsTitle`, or else with the defaults, among them its `day`. `context` is for `readTitle`.
+ * from the title while `readsTitle`, or else with the defaults. `context` is that of `readTitle`, whose
+ * `day` gives way to the draft's.
  */
-export function completeDraft({ readsTitle, until, day, ...draft }, context) {
+export function completeDraft({ readsTitle, until, ...typed }, context) {
+  const { day = context.day, ...draft } = typed;
   const reading = readsTitle ? readTitle(draft.title, { ...context, day }, draft) : null;
   const task = { date: day, time: '', repeat: null, ...draft, ...reading?.fields };
   if (until && reading?.fields.repeat) task.repeat = { ...task.repeat, until };
