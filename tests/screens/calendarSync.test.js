@@ -272,6 +272,20 @@ describe('an event that the app wrote to the phone', () => {
     expect(eventNames().map((name) => name.split(', ')[2])).toEqual(Array(3).fill('08:00–09:00'));
   });
 
+  test('leaves out the days that were deleted while it was app-only', async () => {
+    await addChoir('Daily');
+    for (const button of ['Choir, Friday', 'Delete Choir', 'Only this one', 'Choir, Wednesday'])
+      {await press(button);}
+    await choose('Home');
+    await saveFor('This and later ones');
+    expect(namesOf('button', /phone calendar/).map((name) => name.split(', ')[1])).toEqual([
+      'Wednesday',
+      'Thursday',
+      'Saturday',
+      'Sunday',
+    ]);
+  });
+
   test('keeps its past when later occurrences are changed or deleted', async () => {
     await addChoir('Home', 'Daily');
     await changeOnPhone({ notes: 'Bring the score' });

@@ -1,5 +1,6 @@
 import { tray } from '../fakes/expoNotifications';
-import { choose, get, launch, pick, press, query, saveFor, screen, type } from '../support/app';
+import { phone } from '../fakes/phone';
+import { choose, get, launch, pick, press, query, resume, saveFor, screen, type } from '../support/app';
 import { eventNames, eventsInWeekOf, launchWithEvent } from '../support/calendar';
 
 const NIGHT = { startTime: '22:00', endTime: '06:00', recurrence: 'weekly' };
@@ -118,4 +119,50 @@ test('a daily series that is moved back gives no day two', async () => {
   await pick('Start date', '2027-01-07');
   await saveFor('This and later ones');
   expect(eventNames()).toHaveLength(5);
+});
+
+async function deleteOnly(name) {
+  for (const button of [name, 'Delete Event', 'Only this one']) await press(button);
+}
+
+test('a daily series can be moved back onto a day that was deleted', async () => {
+  await launchWithEvent({ recurrence: 'daily' }, '2027-01-06');
+  await deleteOnly('Event, Friday');
+  await press('Event, Saturday');
+  await pick('Start date', '2027-01-08');
+  await saveFor('This and later ones');
+  expect(eventNames()).toHaveLength(5);
+});
+
+test('a series that is put off by a week keeps its cancelled day', async () => {
+  await launchWithEvent({ recurrence: 'weekly' }, '2027-01-20');
+  await deleteOnly('Event');
+  await eventsInWeekOf('2027-01-06');
+  await press('Event');
+  await pick('Start date', '2027-01-13');
+  await saveFor('This and later ones');
+  expect([await eventsInWeekOf('2027-01-20'), await eventsInWeekOf('2027-01-27')]).toEqual([
+    [],
+    ['Event, Wednesday, 14:00–15:00'],
+  ]);
+});
+
+test('a daily series that is changed from a zone where it is still the day before keeps that occurrence', async () => {
+  await launchWithEvent({ recurrence: 'daily', startTime: '02:00', endTime: '03:00' }, '2027-01-06');
+  phone.zone = 'America/New_York';
+  await resume();
+  await press('Event, Thursday');
+  await pick('Start time', '21:00');
+  await saveFor('This and later ones');
+  expect(eventNames().slice(1, 3)).toEqual(['Event, Wednesday, 20:00–21:00', 'Event, Thursday, 21:00–22:00']);
+});
+
+test('a later end on the next day stays on that day, and one night is one whole day', async () => {
+  await launchWithEvent({ endDate: '2027-01-07', endTime: '10:00' }, '2027-01-06');
+  await press('Event, Wednesday');
+  await press('All day', 'switch');
+  expect(get('button', 'End date, Wed, Jan 6')).toBeVisible();
+  await press('All day', 'switch');
+  await pick('End time', '16:00');
+  expect(get('button', 'End date, Thu, Jan 7')).toBeVisible();
 });

@@ -7,12 +7,12 @@ import { editsOf } from '../../utils/rules/eventDraft';
 import {
   asOpened,
   deleteFromSeries,
-  editSeries,
   newEvent,
   NO_SERIES,
   scopesOf,
   targetOn,
 } from '../../utils/rules/eventSeries';
+import { editSeries } from '../../utils/rules/eventSeriesChanges';
 import { linkedTo } from '../../utils/rules/phoneCopy';
 import { applyChangeSets, editsBetween } from '../changeSets';
 import { NOT_SAVED } from '../failures';

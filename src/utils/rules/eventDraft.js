@@ -1,5 +1,15 @@
 // How the times in an event's form follow one another, and what a form has changed.
-import { addDays, DAY_MINUTES, dayGap, hourAfter, isDay, isTime, laterOf, timeOfHour } from '../days';
+import {
+  addDays,
+  DAY_MINUTES,
+  dayGap,
+  hourAfter,
+  isDay,
+  isTime,
+  laterOf,
+  minutesOf,
+  timeOfHour,
+} from '../days';
 import { agreeOn, pick } from '../records';
 import { clockLength, fromClockTimes, lasting, TIMES, toClockTimes } from './eventTimes';
 
@@ -23,13 +33,18 @@ export function endFollowing(times, model, chosen) {
     };
   }
   const end = pick(lasting(length, times), ['endDate', 'endTime']);
-  return { ...end, ...('endTime' in kept && endTime > startTime && { endDate: startDate }), ...kept };
+  // A chosen time goes on the first day, unless the next one is nearer to the length that the event had.
+  const withinDay = minutesOf(endTime) - minutesOf(startTime);
+  const endsSameDay = 'endTime' in kept && withinDay > 0 && length - withinDay <= DAY_MINUTES / 2;
+  return { ...end, ...(endsSameDay && { endDate: startDate }), ...kept };
 }
 
-/** An end at midnight lies on the day after the last one that it covers. */
+/** An end at midnight, or after a single night, lies on the day after the last one that "All day" covers. */
 export function withAllDay(allDay, times) {
-  const { startDate, endDate, endTime } = times;
-  if (allDay === times.allDay || endTime !== '00:00' || !isDay(endDate)) return { allDay, endDate };
+  const { startDate, startTime, endDate, endTime } = times;
+  const isOneNight = endTime < startTime && dayGap(startDate, endDate) === Number(allDay);
+  const isShifted = allDay !== times.allDay && isDay(endDate) && (endTime === '00:00' || isOneNight);
+  if (!isShifted) return { allDay, endDate };
   return { allDay, endDate: laterOf(startDate, addDays(endDate, allDay ? -1 : 1)) };
 }
 

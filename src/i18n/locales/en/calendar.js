@@ -41,7 +41,7 @@ export default {
     endBeforeStart: 'The end can’t be before the start.',
     phoneCannotHold: 'This phone’s calendar can’t take a repeating all-day event. Choose “App only”.',
     endsOvernight: 'The end must be after the start. To end on the next day, change the end date.',
-    longerThanRepeat: 'A repeating event must end before it starts again. To end the series, set “Until”.',
+    longerThanRepeat: 'The event is too long to repeat this often. To end the series, set “Until”.',
     untilBeforeStart: 'The series can’t end before the start date.',
     skippedTime: 'The clock skips this time on that day. Start the series on another day.',
   },

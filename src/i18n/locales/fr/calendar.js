@@ -5,7 +5,7 @@ export default {
       'Affiche les événements du téléphone dans votre semaine et permet d’en ajouter à ses calendriers.',
     reasons: {
       denied: 'L’app n’est pas autorisée à y accéder.',
-      failed: 'Sa lecture vient d’échouer.',
+      failed: 'Impossible de le lire pour le moment.',
       unavailable: 'Un navigateur n’a pas accès au calendrier du téléphone.',
     },
     notConnected: 'Calendrier du téléphone non connecté',
@@ -35,7 +35,7 @@ export default {
     endDateHint: 'La date de fin est celle de chaque occurrence. Pour arrêter la série, réglez « Jusqu’au ».',
     showDay: 'Afficher %{day}',
     showWeek: 'Afficher la semaine',
-    more: '+%{number} autres %{day}',
+    more: '%{number} de plus, %{day}',
   },
   problems: {
     endNotAfterStart: 'La fin doit être après le début.',
@@ -44,7 +44,7 @@ export default {
       'Le calendrier de ce téléphone n’accepte pas de journée entière répétée. Choisissez «\u00a0App uniquement\u00a0».',
     endsOvernight: 'La fin doit être après le début. Pour finir le lendemain, changez la date de fin.',
     longerThanRepeat:
-      'Un événement répété doit finir avant de recommencer. Pour arrêter la série, réglez « Jusqu’au ».',
+      'L’événement est trop long pour cette répétition. Pour arrêter la série, réglez « Jusqu’au ».',
     untilBeforeStart: 'La série ne peut pas finir avant la date de début.',
     skippedTime: 'Cette heure n’existe pas ce jour-là. Commencez la série un autre jour.',
   },
