@@ -14,8 +14,8 @@ export const readOtherFood = defineQuery(
 
 /** `more` is added to the draft's `kcal`, or without one, to what the day holds. */
 export async function saveOtherFood(draft) {
-  const kcal = String((await readOtherFood(draft.date)).kcal ?? '');
-  const entry = parseDraft(otherFoodSchema(readMoment().today), { kcal, ...draft });
+  const kcal = draft.kcal ?? String((await readOtherFood(draft.date)).kcal ?? '');
+  const entry = parseDraft(otherFoodSchema(readMoment().today), { ...draft, kcal });
   await write(['otherFood'], async (db) => {
     await db.run('DELETE FROM otherFood WHERE date = ?', entry.date);
     if (entry.kcal > 0) await db.insert('otherFood', entry);

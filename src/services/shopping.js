@@ -2,7 +2,7 @@
 import { defineQuery, write } from '../store/database';
 import { sundayOf } from '../utils/days';
 import { linesOf, NOTHING_BOUGHT, sumIngredients, toBuy } from '../utils/rules/shopping';
-import { edit } from './changeSets';
+import { applyChangeSets, edit } from './changeSets';
 import { writeWithUndo } from './undo';
 
 /** Each `need` of the week, with its `purchase`, if there is one. */
@@ -32,15 +32,27 @@ export const readMenuLines = defineQuery(['shopping', 'meals'], async (db, monda
   };
 });
 
+async function planPurchase(db, weekStart, lineKey, isBought) {
+  const needs = await selectNeeds(db, weekStart);
+  const { need, purchase } = needs.find((each) => each.need.lineKey === lineKey);
+  const { bought: before, cleared } = purchase ?? NOTHING_BOUGHT;
+  const bought = isBought ? Math.max(before, toBuy(need)) : cleared;
+  return [
+    [edit('purchases', purchase, { id: `${weekStart} ${lineKey}`, weekStart, lineKey, bought, cleared })],
+  ];
+}
+
 /** Ticking buys all that the week needs. Unticking takes back all that has not been cleared. */
 export const markBought = (weekStart, lineKey, isBought) =>
-  write(['shopping'], async (db) => {
-    const needs = await selectNeeds(db, weekStart);
-    const { need, purchase = NOTHING_BOUGHT } = needs.find((each) => each.need.lineKey === lineKey);
-    const { cleared } = purchase;
-    const bought = isBought ? Math.max(purchase.bought, toBuy(need)) : cleared;
-    await db.putAll('purchases', [{ id: `${weekStart} ${lineKey}`, weekStart, lineKey, bought, cleared }]);
-  });
+  write(['shopping'], async (db) =>
+    applyChangeSets(db, await planPurchase(db, weekStart, lineKey, isBought)),
+  );
+
+/** Ticks "200 g more". It has Undo, since unticking would take back the earlier purchase too. */
+export const buyTheRest = (weekStart, lineKey) =>
+  writeWithUndo(['shopping'], { message: 'shopping.restBought' }, (db) =>
+    planPurchase(db, weekStart, lineKey, true),
+  );
 
 export const clearBought = (monday) =>
   writeWithUndo(['shopping'], { message: 'shopping.cleared' }, async (db) =>

@@ -3,7 +3,7 @@ export const FIELD_CAPACITY = 50_000;
 
 // Spaces, controls, lone accents, and what Unicode lists as ignorable: fillers, joiners, selectors and tags.
 const VISIBLE =
-  /[^\s\0-\x1f\x7f-\x9f\xad\u0300-\u036f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufe00-\ufe0f\uffa0\u{e0000}-\u{e0fff}]/u;
+  /[^\s\0-\x1f\x7f-\x9f\xad\u0300-\u036f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufe00-\ufe0f\uffa0\ufff0-\ufff8\u{1bca0}-\u{1bca3}\u{1d173}-\u{1d17a}\u{e0000}-\u{e0fff}]/u;
 
 const LIST_MARK = /^(?:(?:[-–—*+]|\d{1,3}[.)])(?:\s+|$)|[•◦▪‣·●☐☑✓✔]\s*)?(?:\[[ x]?\]\s*)?/i;
 

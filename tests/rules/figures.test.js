@@ -1,8 +1,16 @@
 import * as fc from 'fast-check';
 import { localeFor } from '../../src/i18n';
-import { kcal, minutes, people, weightKg } from '../../src/services/schemas/numberFields';
+import {
+  freeQuantity,
+  kcal,
+  minutes,
+  people,
+  quantity,
+  weightKg,
+} from '../../src/services/schemas/numberFields';
 import { readNumber } from '../../src/utils/numbers';
 import { kcalBurnedBy } from '../../src/utils/rules/calories';
+import { linkLabel } from '../../src/utils/rules/dreams';
 import { joinedExtra, sumIngredients } from '../../src/utils/rules/shopping';
 import { dayPercent } from '../../src/utils/rules/tasks';
 import { goalPercent } from '../../src/utils/rules/weight';
@@ -127,11 +135,15 @@ test.each([
   ['45 min', 45, minutes],
   ['45 kg', undefined, minutes],
   ['72 kg', 72, weightKg],
+  ['72 kilogrammes', 72, weightKg],
   ['160 lb', undefined, weightKg],
   ['2 000 Kcal', 2000, kcal],
   ['4 pers.', 4, people],
-])('"%s" in its field is %s', (typed, value, field) => {
-  expect(field().safeParse(typed).data).toBe(value);
+  ['2 c. à soupe', { value: 2, unit: 'tbsp' }, quantity],
+  ['20 cl', { value: 200, unit: 'ml' }, quantity],
+  ['500 cc', { value: 500, unit: 'cc' }, freeQuantity],
+])('"%s" in its field is %j', (typed, value, field) => {
+  expect(field().safeParse(typed).data).toEqual(value);
 });
 
 test('a third is shown for editing as it was typed', () => {
@@ -148,4 +160,15 @@ test('an extra of 1 bottle joins one of 2 bottles', () => {
     quantity: 3,
     unit: 'bottles',
   });
+});
+
+test('an extra of 2 joins one of 4 pieces', () => {
+  expect(joinedExtra({ quantity: 2, unit: '' }, [{ quantity: 4, unit: 'pcs' }])).toEqual({
+    quantity: 6,
+    unit: 'pcs',
+  });
+});
+
+test('a link whose label cannot be seen shows its host', () => {
+  expect(linkLabel({ label: '\u3164\ufff0', url: 'https://example.org/a' })).toBe('example.org');
 });

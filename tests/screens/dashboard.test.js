@@ -134,6 +134,17 @@ test('other food counts as eaten, and can be added to and corrected, also for an
   expect(screen.getByRole('alert')).toHaveTextContent(/today or an earlier day/);
 });
 
+test('other food that is typed before its day is chosen adds to what that day holds', async () => {
+  await launch({ url: '/dashboard' });
+  for (const kcal of ['500', '300']) {
+    await press('Other food');
+    type('Other food (kcal)', kcal);
+    await pick('Date', MONDAY);
+    await press('Save');
+  }
+  expect(balanceOn('Monday')).toBe('−1,200');
+});
+
 describe('weight', () => {
   test.each([
     ['84,5', 'English', 'Back', 'Log weight', 'Weight (kg)', 'Save', '84.5 kg'],

@@ -36,6 +36,8 @@ describe('from the menu', () => {
     expect(await lines()).toEqual(['✓ pasta, 1,200 g', 'pasta, 600 g more']);
     await tick('pasta, 600 g more');
     expect(await lines()).toEqual(['✓ pasta, 1,800 g']);
+    await press('Undo');
+    expect(await lines()).toEqual(['✓ pasta, 1,200 g', 'pasta, 600 g more']);
   });
 
   test('what was cleared is not asked for again, and Undo brings it back', async () => {

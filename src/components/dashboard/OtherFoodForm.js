@@ -14,11 +14,22 @@ export default function OtherFoodForm() {
   const form = useForm({ date: useToday(), more: '' }, saveOtherFood);
   const result = useLiveQuery(readOtherFood, form.draft.date);
 
+  // A total that was typed for one day must not replace another's. If it was a first entry, it is added there.
+  function changeDate(date, stored) {
+    const { kcal = '', more } = form.draft;
+    form.change({ date, kcal: undefined, more: more === '' && stored.kcal === null ? kcal : more });
+  }
+
   return (
     <Loaded result={result}>
       {(stored) => (
         <Form form={form}>
-          <DateTimeField mode="date" label={t('common.date')} {...form.field('date')} />
+          <DateTimeField
+            mode="date"
+            label={t('common.date')}
+            {...form.field('date')}
+            onChange={(date) => changeDate(date, stored)}
+          />
           <NumberField
             label={t('otherFood.field')}
             hint={t('otherFood.hint')}

@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useLocale from '../../hooks/useLocale';
-import { closeForm } from '../../services/navigation';
 import Button from '../common/Button';
 import DateTimeField from '../common/form/DateTimeField';
 import Section from '../common/Section';
@@ -30,7 +30,7 @@ export default function GoalSettings({ profile }) {
           />
         ))}
       </View>
-      <Button title={t('common.save')} onPress={() => form.submit(closeForm)} />
+      <Button title={t('common.save')} onPress={() => form.submit(() => router.back())} />
       <Text variant="note" tone="muted">
         {t('settings.saveHint')}
       </Text>

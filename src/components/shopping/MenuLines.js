@@ -3,7 +3,7 @@ import useHeldRows from '../../hooks/useHeldRows';
 import useLiveQuery from '../../hooks/useLiveQuery';
 import useLocale from '../../hooks/useLocale';
 import { attempt } from '../../services/failures';
-import { clearBought, markBought, readMenuLines } from '../../services/shopping';
+import { buyTheRest, clearBought, markBought, readMenuLines } from '../../services/shopping';
 import Loaded from '../common/Loaded';
 import WeekPicker from '../common/week/WeekPicker';
 import ShoppingRow from './ShoppingRow';
@@ -16,8 +16,9 @@ function WeekLines({ list, week }) {
 
   function toggle({ lineKey, checked }) {
     // A ticked line and its "more" are about to become one.
-    if (rows.filter((row) => row.lineKey === lineKey).length > 1) holdRows();
-    attempt(markBought(monday, lineKey, !checked));
+    const isPaired = rows.filter((row) => row.lineKey === lineKey).length > 1;
+    if (isPaired) holdRows();
+    attempt(isPaired && !checked ? buyTheRest(monday, lineKey) : markBought(monday, lineKey, !checked));
   }
 
   return (

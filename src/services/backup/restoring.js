@@ -44,16 +44,19 @@ const withSpare = (job) =>
     return job(db);
   });
 
+function isSound() {
+  const { isReady, isDamaged } = useDatabase.getState();
+  return isReady && !isDamaged;
+}
+
 async function putInUse(db, preferences, wasRestored = false) {
   const { databases, onboarded } = usePreferences.getState();
-  const { isReady, isDamaged } = useDatabase.getState();
-  const isSound = isReady && !isDamaged;
   // An app that has not been used yet must not push out a file that was set aside.
-  const isBlank = !onboarded && isSound && (await read(selectHoldings)).length === 0;
+  const isBlank = !onboarded && isSound() && (await read(selectHoldings)).length === 0;
   const replaced = {
     name: databases.live,
     language: currentLocale().language,
-    canReturn: !isDamaged,
+    canReturn: !useDatabase.getState().isDamaged,
     wasRestored,
   };
   await switchDatabase(db, {
@@ -65,8 +68,7 @@ async function putInUse(db, preferences, wasRestored = false) {
 
 /** What has rung on this device must not ring again. */
 async function copyReminderLog(db) {
-  const { isReady, isDamaged } = useDatabase.getState();
-  if (!isReady || isDamaged) return;
+  if (!isSound()) return;
   await db.putAll(
     'reminderLog',
     await read((live) => live.all("SELECT * FROM reminderLog WHERE state <> 'pending'")),

@@ -9,6 +9,10 @@ import { isBlank, refuse } from './fields';
 const HOURS_AND_MINUTES = /^(?:h|hrs?|hours?|heures?)(?: ?([0-5]?\d) ?(?:m|mn|mins?|minutes?)?)?$/;
 const QUANTITY_RANGE = { min: 0.000001, max: 100_000, problem: 'notQuantity' };
 const LONGEST_UNIT = 20;
+const MILLILITRES_IN = new Map(Object.entries({ cl: 10, dl: 100 }));
+
+// "500 cc" on a shopping list is not 500 teaspoons.
+const SPOONS = ['tbsp', 'tsp'];
 
 const readDigits = (text, whole) =>
   readNumber(text, { whole, decimalMark: currentLocale().format.decimalMark });
@@ -45,7 +49,10 @@ export const people = () => wholeNumber(1, 20, PEOPLE);
 
 export const servings = () => wholeNumber(1, 1000, `${PEOPLE}|serving|portion|part`);
 
-export const weightKg = () => number({ min: 30, max: 300 }, readIn('kg|kilo', false));
+export const weightKg = () =>
+  number({ min: 30, max: 300 }, (digits, unit) =>
+    unit === '' || unitNamed(unit) === 'kg' ? readDigits(digits, false) : { problem: 'notNumber' },
+  );
 
 export const minutes = () =>
   number({ min: 1, max: 1440 }, (digits, unit) => {
@@ -58,14 +65,20 @@ export const minutes = () =>
 /** An ingredient's. Its `unit` is one of the list's, if one was typed. */
 export const quantity = () =>
   measure(QUANTITY_RANGE, (digits, typedUnit) => {
+    const read = readDigits(digits, false);
+    const millilitres = MILLILITRES_IN.get(searchKey(typedUnit));
+    if (millilitres) return { ...read, value: read.value * millilitres, unit: 'ml' };
     const unit = unitNamed(typedUnit);
-    return { unit, problem: typedUnit && !unit && 'unknownUnit', ...readDigits(digits, false) };
+    return { unit, problem: typedUnit && !unit && 'unknownUnit', ...read };
   });
 
 /** An extra's, in any unit or none: "2 kg", "3 bottles". */
 export const freeQuantity = () =>
-  measure(QUANTITY_RANGE, (digits, typedUnit) => ({
-    unit: unitNamed(typedUnit) ?? typedUnit.replace(/[\s\0]+/g, ' '),
-    problem: typedUnit.length > LONGEST_UNIT && 'unitTooLong',
-    ...readDigits(digits, false),
-  }));
+  measure(QUANTITY_RANGE, (digits, typedUnit) => {
+    const unit = unitNamed(typedUnit);
+    return {
+      unit: unit && !SPOONS.includes(unit) ? unit : typedUnit.replace(/[\s\0]+/g, ' '),
+      problem: typedUnit.length > LONGEST_UNIT && 'unitTooLong',
+      ...readDigits(digits, false),
+    };
+  });

@@ -30,7 +30,7 @@ export function dayFigures({ date, meals, otherFood, sessions, target, today }) 
   return {
     date,
     state: stateOf(date, today, food.length > 0),
-    planned: kcalOf(meals),
+    planned: kcalOf(meals.filter((meal) => meal.eaten || !meal.isHistory)),
     other: kcalOf(otherFood),
     eaten,
     burned,

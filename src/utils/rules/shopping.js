@@ -9,8 +9,8 @@ const UNIT_NAMES = {
   ml: /^(ml|millilitre|milliliter)s?$/,
   l: /^(l|litres?|liters?)$/,
   pcs: /^(pc|piece)s?$/,
-  tbsp: /^(tbsp|tablespoons?|cas|cs|cuilleres?asoupe)$/,
-  tsp: /^(tsp|teaspoons?|cac|cc|cuilleres?acafe)$/,
+  tbsp: /^(tbsps?|tablespoons?|cas|cs|(c|cuil+|cuilleres?)asoupe)$/,
+  tsp: /^(tsps?|teaspoons?|cac|cc|(c|cuil+|cuilleres?)acafe)$/,
 };
 
 export const UNITS = Object.keys(UNIT_NAMES);
@@ -68,7 +68,7 @@ const singular = (word) => matchKey(word).replace(/(e?s|x|e)+$/, '');
 /** The one of `namesakes` that a new extra joins, as it then is; undefined if its unit keeps it apart. */
 export function joinedExtra(extra, namesakes) {
   const agrees = ({ quantity, unit }) =>
-    quantity === null || extra.quantity === null || singular(unit) === singular(extra.unit);
+    quantity === null || extra.quantity === null || singular(unit || 'pcs') === singular(extra.unit || 'pcs');
   const same = namesakes.find(agrees);
   if (!same) return undefined;
   if (same.checked) return { ...same, ...extra, checked: false };

@@ -54,6 +54,7 @@ export default {
     clearTicked: 'Clear ticked',
     more: '%{amount} more',
     exactly: '%{exact} needed',
+    restBought: 'The rest is bought too',
     allBought: 'Everything is bought.',
     addMany: 'Add %{number} items',
     addedMany: '%{count} items added',

@@ -134,7 +134,7 @@ export default {
     evening: 'Soir',
     saveHint: 'Seule cette carte doit être enregistrée. Les autres réglages s’appliquent aussitôt.',
     discardMessage:
-      'Votre objectif et vos heures de séance ne sont pas enregistrés. Les autres réglages sont déjà appliqués, et le restent.',
+      'Vos changements d’objectif et d’heures de séance seront perdus. Les autres réglages sont déjà appliqués.',
   },
   scope: {
     save: 'Modifier «\u00a0%{name}\u00a0»\u00a0?',
