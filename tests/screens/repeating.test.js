@@ -219,6 +219,13 @@ describe('editing', () => {
     expect(tray.pending()[1]).toMatchObject({ at: '2027-01-07T15:00:00.000Z' });
   });
 
+  test('a new time for later ones leaves them their reminder', async () => {
+    await launchWith([['A', { ...DAILY, time: '15:00', reminderMin: 0 }]]);
+    await edit('A', 'Only this one', () => choose('No reminder'));
+    await edit('A', 'This and later ones', () => pick('Time', '16:00'));
+    expect(tray.pending()[0]).toMatchObject({ at: '2027-01-07T15:00:00.000Z' });
+  });
+
   test('a note for later ones leaves a day its own', async () => {
     await launchWith([['A', DAILY]], { url: '/?date=2027-01-08' });
     await edit('A', 'Only this one', () => type('Note', 'Fasting'));
@@ -309,6 +316,14 @@ describe('options', () => {
     await chooseOption('A', 'Move to today');
     expect(await rowsOn('01-07')).toEqual(['A, repeats']);
     expect(await rowsOn('01-06')).toEqual([expect.stringMatching(/^A, 15:00/)]);
+  });
+
+  test('next week’s, brought to a day that was skipped, leaves its own', async () => {
+    await launchWith([['A', { repeat: { unit: 'week' } }]]);
+    await chooseOption('A', 'Skip');
+    await rowsOn('01-13');
+    await chooseOption('A', 'Move to today');
+    expect(await countsOn('01-06', '01-13')).toEqual([1, 0]);
   });
 
   test('a dose that changes tomorrow is not replaced by today’s', async () => {

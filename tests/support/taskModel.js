@@ -47,11 +47,13 @@ export function createModel(today) {
     const { series } = task;
     if (!series) return Object.assign(task, { date, order: ++model.lastOrder });
     const there = memberOn(series, date);
-    if (there && (there.isTouched || !task.isTouched)) return takeOff(task);
+    if (there?.isTouched) return takeOff(task);
+    if (there && !task.isTouched) Object.assign(task, { title: there.title, time: there.time });
     drop((other) => other === there);
     const from = task.date;
+    const goesBack =
+      task.isTouched && date < from && series.dueDays.includes(date) && series.leftDays.includes(date);
     Object.assign(task, { date, isTouched: true });
-    const goesBack = date < from && series.dueDays.includes(date) && series.leftDays.includes(date);
     if (!goesBack) series.leftDays.push(from);
     else if (series.dueDays.includes(from) && !series.leftDays.includes(from)) {
       occur(series, from);

@@ -79,9 +79,9 @@ async function planEdit(db, id, form, scope) {
   const found = await selectWithSeries(db, id, form.date);
   const { task, series } = found;
   if (!task) throw new ExplainedError('failures.gone');
-  // What is done cannot lie ahead, though its repeat may start there.
+  // What is done cannot lie ahead, though a repeat on fixed days may start there.
   const staysBehind = task.done && form.date > laterOf(task.date, readMoment().today);
-  if (staysBehind && (scope === 'one' || !form.rule)) {
+  if (staysBehind && (scope === 'one' || !form.rule || form.rule.afterDone)) {
     throw new InvalidDraftError({ date: { key: 'doneStays' } });
   }
   if (series) return (scope === 'one' ? planOnlyThis : planThisAndLater)(found, form);

@@ -1,17 +1,10 @@
 // How the times in an event's form follow one another, and what a form has changed.
-import {
-  addDays,
-  DAY_MINUTES,
-  dayGap,
-  hourAfter,
-  isDay,
-  isTime,
-  laterOf,
-  minutesOf,
-  timeOfHour,
-} from '../days';
+import { addDays, DAY_MINUTES, dayGap, hourAfter, isDay, isTime, laterOf, timeOfHour } from '../days';
 import { agreeOn, pick } from '../records';
 import { clockLength, fromClockTimes, lasting, TIMES, toClockTimes } from './eventTimes';
+
+// An event this long keeps its end date when its end time is chosen.
+const NEARLY_A_DAY = 0.75 * DAY_MINUTES;
 
 /** An hour, from the next full one. */
 export function newEventTimes(day, { today, time }) {
@@ -26,16 +19,14 @@ export function endFollowing(times, model, chosen) {
   if (!isDay(startDate) || !(allDay || isTime(startTime))) return {};
   const kept = pick(times, chosen);
   const length = clockLength(model);
-  if (allDay || ('endTime' in kept && length >= DAY_MINUTES)) {
+  if (allDay || ('endTime' in kept && length >= NEARLY_A_DAY)) {
     return {
       endDate: addDays(startDate, dayGap(model.startDate, withAllDay(allDay, model).endDate)),
       ...kept,
     };
   }
   const end = pick(lasting(length, times), ['endDate', 'endTime']);
-  // A chosen time goes on the first day, unless the next one is nearer to the length that the event had.
-  const withinDay = minutesOf(endTime) - minutesOf(startTime);
-  const endsSameDay = 'endTime' in kept && withinDay > 0 && length - withinDay <= DAY_MINUTES / 2;
+  const endsSameDay = 'endTime' in kept && endTime > startTime;
   return { ...end, ...(endsSameDay && { endDate: startDate }), ...kept };
 }
 

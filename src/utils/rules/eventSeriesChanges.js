@@ -71,8 +71,10 @@ function pastOf(series, day, newDay) {
 /** The skips after the target. They follow a new weekday or day of the month, and stay in their week or month. */
 function laterSkips(series, { event, day }, rest) {
   const endless = (each) => ({ ...each, until: LAST_DAY });
-  const origin = latestRepeat(ruleOf(endless(event)), laterOf(day, rest.startDay));
-  const follows = rest.recurrence === event.recurrence && rest.recurrence !== 'daily';
+  const oldRule = ruleOf(endless({ ...event, startDay: earlierOf(day, rest.startDay) }));
+  const origin = latestRepeat(oldRule, laterOf(day, rest.startDay));
+  const follows =
+    rest.recurrence === event.recurrence && latestRepeat(oldRule, rest.startDay) !== rest.startDay;
   const moved = (date) => targetOn(addDays(date, dayGap(origin, rest.startDay)), endless(rest)).day;
   const dates = series.skipped.map(({ date }) => date).filter((date) => date > origin);
   return (follows ? dates.map(moved) : dates).filter((date) => date > rest.startDay).sort();
@@ -100,10 +102,9 @@ function reschedule(series, target, { edits, newId }) {
   const singles = series.events.filter(
     ({ recurrence, startDay }) => recurrence === 'none' && startDay >= day,
   );
-  const isOnPhone = Boolean(rest.deviceCalendarId);
   return {
-    events: [...past.events, ...singles, ...stretchesAround(isOnPhone ? dates : [], rest, newId)],
-    skipped: [...past.skipped, ...(isOnPhone ? [] : dates).map((date) => skipOf(event.seriesId, date))],
+    events: [...past.events, ...singles, ...stretchesAround(rest.deviceCalendarId ? dates : [], rest, newId)],
+    skipped: [...past.skipped, ...dates.map((date) => skipOf(event.seriesId, date))],
   };
 }
 

@@ -69,7 +69,8 @@ export const hasOwnNote = (series, { date, note }) =>
 
 /** Puts `task` on a day with no stored occurrence. Going back to a day that it left uncovers the one that it hid. */
 export function relocate(series, task, moved) {
-  const goesBack = moved.date < task.date && isDue(series, moved.date) && hasDay(series.skipped, moved.date);
+  const isVacated = isDue(series, moved.date) && hasDay(series.skipped, moved.date);
+  const goesBack = isVacated && moved.date < task.date && holdsDay(series, task.date);
   const left = goesBack ? { ...series, stored: withoutDay(series.stored, task.date) } : vacate(series, task);
   return withLastStored(store(left, placedOn(moved.date, moved)));
 }
@@ -77,8 +78,11 @@ export function relocate(series, task, moved) {
 /** A day keeps its own occurrence, unless that is untouched and `task` is not. A note is never lost. */
 export function move(series, task, moved, today) {
   const there = series.stored.find(({ date }) => date === moved.date);
-  const hasUntouched = isDue(series, moved.date) && !hasDay(series.skipped, moved.date);
-  if (!there && (holdsDay(series, task.date) || !hasUntouched)) return relocate(series, task, moved);
+  if (!there) {
+    const keepsOwn =
+      isDue(series, moved.date) && !hasDay(series.skipped, moved.date) && !holdsDay(series, task.date);
+    return relocate(series, task, keepsOwn ? latestDue(series.parts, moved.date) : moved);
+  }
   const skipped = skip(series, task, today);
   if (!hasOwnNote(series, task) || there.note === task.note) return skipped;
   return store(skipped, withDetails(there, { note: `${there.note}\n${task.note}`.trim() }));

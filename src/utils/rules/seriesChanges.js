@@ -36,32 +36,29 @@ export function begin(series, task, { details, rule, partId, zone }) {
   return rule.afterDone ? withOpening(begun, openingFrom(begun, rule.startDay)) : withLastStored(begun);
 }
 
-// A time without its reminder would leave later days silent.
-const GO_TOGETHER = { time: ['reminderMin', 'keepsReminding'], keepsReminding: ['reminderMin'] };
-
-/** What a save passes on: what was changed in the form or, if nothing was, what `task` has of its own. */
-function laterChanges(series, task, { details, rule }) {
+/** Gives what a save makes of a later row: what the form changed or, if nothing, what `task` has of its own. */
+function laterChange(series, task, { details, rule }) {
   const before = ruleOn(task.date, series.parts);
   const isUnedited = before && agreeOn(DETAILS, task, details) && agreeOn(Object.keys(before), before, rule);
   const origin = isUnedited ? partOn(task.date, series.parts) : task;
-  const changedKeys = DETAILS.filter((key) => origin[key] !== details[key]);
-  return pick(
+  const changes = pick(
     details,
-    changedKeys.flatMap((key) => [key, ...(GO_TOGETHER[key] ?? [])]),
+    DETAILS.filter((key) => origin[key] !== details[key]),
   );
+  return (row) => {
+    // A first time without its reminder would be silent.
+    const reminder = !row.time && changes.time && pick(details, ['reminderMin', 'keepsReminding']);
+    const changed = withDetails(row, { ...reminder, ...changes });
+    return { ...changed, reminderMin: reminderFor(changed.time, changed.reminderMin) };
+  };
 }
 
-function withChanges(row, changes) {
-  const changed = withDetails(row, changes);
-  return { ...changed, reminderMin: reminderFor(changed.time, changed.reminderMin) };
-}
-
-/** Gives what a save makes of a stored occurrence. Another day's own note is kept. */
+/** Like `laterChange`, for a stored occurrence. Another day's own note is kept. */
 function occurrenceChange(series, task, edit) {
-  const changes = laterChanges(series, task, edit);
+  const change = laterChange(series, task, edit);
   return (row) => {
     const ownNote = row.id !== task.id && hasOwnNote(series, row) && pick(row, ['note']);
-    return withFields(row, withChanges(row, { ...changes, ...ownNote }));
+    return withFields(row, withDetails(change(row), ownNote));
   };
 }
 
@@ -96,8 +93,7 @@ export function changeRhythm(series, task, edit) {
 /** "This and later ones" in the same rhythm: skips, moves and what was set on single occurrences stay. */
 export function changeDetails(series, task, edit) {
   const { rule, partId, zone } = edit;
-  const changes = laterChanges(series, task, edit);
-  const change = (part) => withChanges(part, changes);
+  const change = laterChange(series, task, edit);
   const changeOccurrence = occurrenceChange(series, task, edit);
   const isLater = (day) => countsFromDone(series) || day >= task.date;
 

@@ -5,7 +5,9 @@ import { isTime } from '../../days';
 export const PARTS_OF_DAY = ['morning', 'afternoon', 'night'];
 
 const LAST_SMALL_HOUR = 5;
-const LAST_LIKELY_EVENING_HOUR = 8;
+const FIRST_EVENING_HOUR = 4;
+// These are as likely in the morning as in the evening.
+const EITHER_WAY = { from: 8, to: 9 };
 
 export const twoDigits = (number) => String(number).padStart(2, '0');
 
@@ -33,14 +35,19 @@ const fullClock = (clock, clues) => (IN_PART[clues.part] ?? asWritten)(clock, cl
 
 /** Nobody means three in the night by "at 3", or breakfast time by "dinner at 8". */
 function halfClock(clock, clues) {
-  const { part, table, wholeText, namesToday, time: now } = clues;
-  if (part || table.dawn.test(wholeText)) return fullClock(clock, clues);
-  if (table.evening.test(wholeText)) return !isMidnight(clock) && afternoon(clock, clues);
+  const { part, table, subject, namesToday, time: now } = clues;
+  const { hour } = clock;
+  if (part || table.dawn.test(subject)) return fullClock(clock, clues);
+  if (table.evening.test(subject)) {
+    return hour >= FIRST_EVENING_HOUR && !isMidnight(clock) && afternoon(clock, clues);
+  }
 
   const likelyLate = table.countsToTwelve && afternoon(clock, clues);
-  if (table.maybeEvening.test(wholeText)) return clock.hour <= LAST_LIKELY_EVENING_HOUR && likelyLate;
-  if (clock.hour < table.firstMorningHour) return likelyLate;
-  return (namesToday && asWritten(clock).time <= now && likelyLate) || asWritten(clock);
+  if (hour > EITHER_WAY.to) return asWritten(clock);
+  if (table.maybeEvening.test(subject)) return hour < EITHER_WAY.from && likelyLate;
+  if (hour < table.firstMorningHour) return likelyLate;
+  const hasPassed = namesToday && hour <= EITHER_WAY.from && asWritten(clock).time <= now;
+  return (hasPassed && likelyLate) || asWritten(clock);
 }
 
 export const CLOCKS = { noon: () => asWritten({ hour: 12 }), morning, afternoon, fullClock, halfClock };

@@ -1,4 +1,4 @@
-import { after, anyOf, anywhereAfter, mentions } from './patterns';
+import { after, anyOf, anywhereAfter, dashBetween, mentions } from './patterns';
 
 const fullWeekdays = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const shortWeekdays = ['mon', 'tues?', 'weds?', 'thu|thurs?', 'fri', 'sat', 'sun'];
@@ -42,7 +42,7 @@ export default {
   numbers,
   units,
   parts,
-  weekdaySpan: new RegExp(`(${WEEKDAY}) ?- ?(?=${WEEKDAY})`, 'g'),
+  weekdaySpan: dashBetween(WEEKDAY),
 
   // For an hour from 1 to 12.
   countsToTwelve: true,
@@ -50,8 +50,9 @@ export default {
   dawn: mentions('wake alarm breakfast morning sunrise', 'get up'),
   evening: mentions(
     'bedtime',
-    '^(?:dinner|supper|drinks|pub|bed|sleep)',
-    'for (?:dinner|drinks)',
+    '^(?:dinner|supper|drinks)',
+    '^(?:pub|party|movie|cinema|concert|bed|sleep)$',
+    '^meet .*for (?:dinner|drinks)',
     'to bed',
     'lights out',
   ),
@@ -110,14 +111,15 @@ export default {
   },
 
   dayOrRepeat: mentions(
-    `${WEEKDAY}s? mon tues? weds? thu thurs? fri sat (?<!the.)sun yesterday today tonight tomm?orr?ow tmrw? every
-    everyday each days weeks? weekdays? weekends? months? fortnight(?:ly)? nightly quarterly \\d+/\\d\\d`,
-    '\\d+(?:st|nd|rd|th)(?! floor)',
-    `\\d+ ?${anyOf(months)}`,
-    `${anyOf(months)} \\d+`,
+    'every everyday each days weeks? weekdays? weekends? months? fortnight tmrw? \\d+/\\d\\d',
+    `(?:${WEEKDAY}s?|yesterday|today|tonight|tomm?orr?ow)(?! s\\b)`,
+    `(?:(?<!the )${anyOf(shortWeekdays)}|this|nightly|fortnightly|quarterly|\\d+(?:st|nd|rd|th))$`,
+    `^${anyOf(shortWeekdays.slice(0, 5))}`,
+    'on the \\d+(?:st|nd|rd|th)(?! floor)',
+    `\\d+(?:st|nd|rd|th)? ?(?:of )?${anyOf(months)}`,
+    `${anyOf(months)} \\d+\\w*`,
     `in ${anyOf(months)}`,
     '(?:a|per|first|last|christmas|boxing|s) (?:day|eve)',
-    'this$',
   ),
 
   // Each is tried on "the rest of the title > the ending".

@@ -61,7 +61,7 @@ const opensRange = (head, words) =>
       .join(' '),
   );
 
-function isInDoubt(phrases, { table, part }, { before, ending }) {
+function isInDoubt(phrases, { table, part, subject }, ending) {
   // Such as "31 February", which names nothing.
   if (phrases.some(({ value }) => !value)) return true;
   const fields = phrases.flatMap(({ value }) => Object.keys(value));
@@ -71,8 +71,8 @@ function isInDoubt(phrases, { table, part }, { before, ending }) {
     // No field would hold the "evening" of "tomorrow evening".
     (part !== undefined && !fields.includes('time')) ||
     // A day or a repeat that was not read would leave the time on the wrong day.
-    (isTimeAlone && table.dayOrRepeat.test(before)) ||
-    table.staysText.some((pattern) => pattern.test(` ${before} > ${ending}`))
+    (isTimeAlone && table.dayOrRepeat.test(subject)) ||
+    table.staysText.some((pattern) => pattern.test(` ${subject} > ${ending}`))
   );
 }
 
@@ -87,11 +87,10 @@ export function endingPhrases(title, context) {
   const clues = {
     ...context,
     table,
-    wholeText: joined(words, table),
+    subject: joined(head, table),
     part: partWord && PARTS_OF_DAY[rankIn(table.parts, partWord) - 1],
     namesToday: phrases.some(({ name }) => name === 'today'),
   };
   const meant = phrases.map((phrase) => ({ ...phrase, value: MEANINGS[phrase.name](phrase.groups, clues) }));
-  const sides = { before: joined(head, table), ending: joined(words.slice(head.length), table) };
-  return isInDoubt(meant, clues, sides) ? [] : meant;
+  return isInDoubt(meant, clues, joined(words.slice(head.length), table)) ? [] : meant;
 }

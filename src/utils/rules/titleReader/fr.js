@@ -1,4 +1,4 @@
-import { after, anyOf, anywhereAfter, mentions } from './patterns';
+import { after, anyOf, anywhereAfter, dashBetween, mentions } from './patterns';
 
 const weekdays = ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'];
 const months = [
@@ -57,14 +57,14 @@ export default {
   numbers,
   units,
   parts,
-  weekdaySpan: new RegExp(`(${WEEKDAY}) ?- ?(?=${WEEKDAY})`, 'g'),
+  weekdaySpan: dashBetween(WEEKDAY),
 
   // For an hour from 1 to 9. "À 3h" is written for the night and said for the afternoon.
   countsToTwelve: false,
   firstMorningHour: 5,
   dawn: mentions('reveil(?:ler)? lever matin nuit', 'petit dejeuner'),
   evening: mentions('^(?:diner|souper|soiree|apero|gouter) coucher'),
-  maybeEvening: mentions('diner souper soiree apero gouter resto restaurant cinema concert soir'),
+  maybeEvening: mentions('diner souper soiree apero gouter soir ^(?:resto|restaurant|cinema|concert)'),
 
   phrases: {
     today: ['aujourd ?hui', `(?:ce|cet|cette) ${PART}`],
@@ -128,15 +128,15 @@ export default {
   },
 
   dayOrRepeat: mentions(
-    `${WEEKDAY}s? lun mar ven vend dim hier aujourd\\w* auj ajd demain demin 2main dem chaque tlj quotidien(?:ne)?
+    `${WEEKDAY}s? lun mar ven vend dim hier aujourd\\w* auj ajd demain demin 2main dem tlj quotidien(?:ne)?
     jours semaines? sem weekends? mois quinzaines? trimestres? \\d+/\\d\\d`,
     `(?:\\d+|1er|premier|en) ?${anyOf(months)}`,
-    '(?:tou(?:s|t|tes?)|ts) les',
+    `(?:${EVERY}|ts les) (?:${UNIT}|${anyOf(parts)}s?|midis?|\\d+)`,
     'week ends?',
     'le \\d+',
     '(?:par|un|1) jour',
-    // These three are also a name, a game and the sea.
-    '(?<!\\b(?:r?appeler|voir|avec|chez|chercher|et|a|de|en|la|le|un|soiree) )(?:sam|jeu|mer)$',
+    // These are also a game and the sea.
+    '(?<!\\b(?:de|en|la|le|un|soiree) )(?:jeu|mer)$',
   ),
 
   // Each is tried on "the rest of the title > the ending".
@@ -153,7 +153,7 @@ export default {
     after('cyber joyeux bon beau vivement', WEEKDAY),
     after('r?appeler contacter composer prendre faire choisir jouer', 'le \\d+$'),
     after('acheter manger prendre', '\\d+ mars$'),
-    after('siege place porte appartement batiment crayons? mines?', '\\d+ ?h$'),
+    after('siege place porte batiment crayons? mines?', '\\d+ ?h$'),
     / (lire|relire|mediter) \w+ > \d+:\d+$/,
     after('format ratio score', '\\d+:'),
     // Lengths of time.

@@ -8,6 +8,8 @@ const oneOf = (words) => anyOf(words.trim().split(/\s+/));
 export const rankIn = (list, word) =>
   list.findIndex((source) => new RegExp(`^(?:${source})s?$`).test(word)) + 1;
 
+export const dashBetween = (source) => new RegExp(`(${source}) ?- ?(?=${source})`, 'g');
+
 /** A text that has one of the space-separated `words`, or one of the `phrases`. */
 export const mentions = (words, ...phrases) => new RegExp(`\\b${anyOf([oneOf(words), ...phrases])}\\b`);
 
