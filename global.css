@@ -92,3 +92,9 @@
     transition-property: stroke-dasharray, stroke-opacity, width;
   }
 }
+
+/* A card would clip a row's outline, and the pinned progress would cover the row. */
+[role='checkbox']:focus-visible {
+  outline-offset: -2px;
+  scroll-margin-top: 3rem;
+}

@@ -34,6 +34,20 @@ test('a drag with the mouse deletes or slides back, and never ticks', async ({ a
   await expect(page.getByText('0 of 2 done')).toBeVisible();
 });
 
+test('a press with the mouse that ends elsewhere presses nothing', async ({ app, page }) => {
+  await app.openFull('/', manyTasks(2, TODAY));
+  for (const control of [app.get('checkbox', 'Task 1'), app.get('button', 'Next day')]) {
+    const { x, y } = await app.centreOf(control);
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x, y + 100, { steps: 10 });
+    await page.mouse.up();
+  }
+  await app.press('Task 2', 'checkbox');
+  await expect(app.get('checkbox', 'Task 2')).toBeChecked();
+  await expect(page.getByText('1 of 2 done')).toBeVisible();
+});
+
 test('scrolling neither deletes nor ticks', async ({ app, page }) => {
   await app.openFull('/', manyTasks(500, TODAY));
   await app.swipe(app.get('checkbox', 'Task 5'), -120, -400);

@@ -51,6 +51,13 @@ test('a scrolled list keeps the ring and the celebration in view', async ({ app,
   await expect(page.getByText(/^All done/)).toBeInViewport({ ratio: 1 });
 });
 
+test('the Today tab goes back to the top', async ({ app }) => {
+  await app.openFull('/?task=task-30', manyTasks(30, TODAY));
+  await expect(app.get('checkbox', 'Task 30')).toBeInViewport();
+  await app.press('Today', 'tab');
+  await expect(app.get('button', 'Next day')).toBeInViewport();
+});
+
 test('one long word leaves a sheet’s Close button on screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await app.addTask('w'.repeat(100));

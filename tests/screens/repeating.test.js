@@ -326,6 +326,14 @@ describe('options', () => {
     expect(await countsOn('01-06', '01-13')).toEqual([1, 0]);
   });
 
+  test('a move to a day where it is done says that it was a skip', async () => {
+    await launchWith([['A', DAILY]]);
+    await tick('A');
+    await press('Next day');
+    await chooseOption('A', 'Move to today');
+    expect(screen.getByText('Skipped: it is already done that day')).toBeVisible();
+  });
+
   test('a dose that changes tomorrow is not replaced by today’s', async () => {
     await launchWith([['One pill', DAILY]], { url: '/?date=2027-01-07' });
     await edit('One pill', 'This and later ones', () => type('Title', 'Two pills'));

@@ -1,35 +1,9 @@
 // In a browser Pressable redraws on hover, focus, press and release, all of which CSS shows by itself,
 // and it answers the space bar only for buttons.
 import { View } from 'react-native';
-import { dropClosingClick } from './gestures';
+import { awaitHold, endsDrag, watchPointer } from './browserPointer';
 
-const HOLD_MS = 500;
-const STILL_DISTANCE = 10;
-
-function awaitHold(start, onHold) {
-  const watching = new AbortController();
-  const watch = (type, listener) =>
-    window.addEventListener(type, listener, { capture: true, signal: watching.signal });
-
-  let wasHeld = false;
-  const timer = setTimeout(() => {
-    wasHeld = true;
-    onHold();
-  }, HOLD_MS);
-
-  function end() {
-    clearTimeout(timer);
-    watching.abort();
-    if (wasHeld) dropClosingClick();
-  }
-
-  watch('pointermove', ({ pageX, pageY }) => {
-    if (Math.hypot(pageX - start.pageX, pageY - start.pageY) > STILL_DISTANCE) clearTimeout(timer);
-  });
-  watch('contextmenu', (event) => event.preventDefault());
-  watch('pointerup', end);
-  watch('pointercancel', end);
-}
+watchPointer();
 
 export default function Touchable({
   role = 'button',
@@ -42,7 +16,7 @@ export default function Touchable({
 }) {
   function press(event) {
     event.stopPropagation();
-    if (!disabled) onPress();
+    if (!disabled && !endsDrag(event)) onPress();
   }
 
   function pressByKey(event) {
@@ -59,8 +33,8 @@ export default function Touchable({
       tabIndex={disabled ? -1 : 0}
       onClick={press}
       onKeyDown={pressByKey}
-      onPointerDown={onLongPress && ((event) => event.button === 0 && awaitHold(event, onLongPress))}
-      className={`cursor-pointer touch-manipulation select-none active:opacity-60 ${className}`}
+      onPointerDown={onLongPress && (({ button }) => button === 0 && awaitHold(onLongPress))}
+      className={`touch-manipulation select-none ${disabled ? '' : 'cursor-pointer active:opacity-60'} ${className}`}
       {...props}
     />
   );

@@ -17,18 +17,24 @@ export const TAB_ICONS = {
 // Below this, seven whole labels and seven 44-point targets cannot both fit.
 const ROOMY_WIDTH = 360;
 
-function Tab({ name, params, isActive, navigation }) {
+function Tab({ route: { key, name, params }, isActive, navigation }) {
   const { t } = useLocale();
   const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const title = t(`tabs.${name}`);
   const tone = isActive ? 'accent' : 'muted';
+
+  // A tab keeps its date while another is open; a press on the open one returns to today, and to the top.
+  function open() {
+    navigation.emit({ type: 'tabPress', target: key });
+    navigation.navigate(name, isActive ? {} : params);
+  }
+
   return (
     <Touchable
       role="tab"
       label={title}
       aria-selected={isActive}
-      // A tab keeps its date while another is open; a press on the open one returns to today.
-      onPress={() => navigation.navigate(name, isActive ? {} : params)}
+      onPress={open}
       // Seven labels leave no room to grow; iOS enlarges the one that is held instead.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
@@ -51,14 +57,8 @@ export default function TabBar({ state, navigation, insets }) {
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className="flex-row px-1">
-        {state.routes.map(({ name, params }, index) => (
-          <Tab
-            key={name}
-            name={name}
-            params={params}
-            isActive={index === state.index}
-            navigation={navigation}
-          />
+        {state.routes.map((route, index) => (
+          <Tab key={route.key} route={route} isActive={index === state.index} navigation={navigation} />
         ))}
       </View>
     </View>

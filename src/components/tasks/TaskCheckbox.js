@@ -42,7 +42,7 @@ export default function TaskCheckbox({ task, isAway, isNext, ...props }) {
   const details = (
     <View className="flex-row items-center gap-0.5">
       <Marks marks={marks} />
-      {time && <RowTime text={time} status={status} />}
+      {time && <RowTime text={time} status={status} isBelowTitle={isTextLarge} />}
     </View>
   );
 

@@ -1,3 +1,4 @@
+import { useScrollToTop } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import useLocale from '../../hooks/useLocale';
@@ -30,6 +31,7 @@ export default function WholeDay({ day, streakBefore, onStep, onChoose, onAdd })
   // Another day's first paint does not wait for the rows that are out of sight.
   const shown = useDeferredValue(day) === day ? items : items.slice(0, SCREENFUL);
   const { revealedId, hiddenCount, showAll, listProps } = useRevealedTask(shown, day);
+  useScrollToTop(listProps.ref);
 
   const header = (
     <View className="gap-2">

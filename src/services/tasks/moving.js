@@ -1,7 +1,9 @@
 // Moving, skipping, deleting and ending. Each can be undone, and does nothing to a task that is gone.
+import { read } from '../../store/database';
 import { readMoment } from '../../store/moment';
 import { currentLocale } from '../../store/preferences';
 import { addDays, earlierOf } from '../../utils/days';
+import { occurrenceId, readOccurrenceId } from '../../utils/rules/occurrences';
 import { endAfter, move, skip, stop, vacate } from '../../utils/rules/series';
 import { withFields } from '../../utils/rules/tasks';
 import { edit } from '../changeSets';
@@ -31,7 +33,15 @@ async function planMove(db, id, date) {
   return [seriesEdits(series, move(series, task, withFields(task, { date }), today))];
 }
 
-export const moveTask = (id, date) => writeWithUndo(TASKS, moveStep(date), (db) => planMove(db, id, date));
+async function isDoneOn(date, id) {
+  const occurrence = readOccurrenceId(id);
+  return occurrence && (await read((db) => db.find('tasks', occurrenceId(occurrence.seriesId, date))))?.done;
+}
+
+export async function moveTask(id, date) {
+  const step = (await isDoneOn(date, id)) ? { message: 'tasks.doneThere' } : moveStep(date);
+  return writeWithUndo(TASKS, step, (db) => planMove(db, id, date));
+}
 
 export const moveLeftoversTo = (today) =>
   writeWithUndo(TASKS, moveStep(today), async (db) => {

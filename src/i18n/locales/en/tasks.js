@@ -41,6 +41,7 @@ export default {
     skip: 'Skip',
     stop: 'Stop repeating',
     skipped: { one: 'Skipped this time', other: '%{count} tasks skipped' },
+    doneThere: 'Skipped: it is already done that day',
     stopped: 'It no longer repeats',
     deletedOnward: 'This and later ones deleted',
     added: 'Added for %{day}: %{title}',

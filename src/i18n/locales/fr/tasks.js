@@ -41,6 +41,7 @@ export default {
     skip: 'Sauter cette fois',
     stop: 'Ne plus répéter',
     skipped: { one: 'Tâche sautée cette fois', other: '%{count} tâches sautées' },
+    doneThere: 'Déjà faite ce jour-là\u00a0: celle-ci est sautée',
     stopped: 'La tâche ne se répète plus',
     deletedOnward: 'Tâche supprimée, ainsi que les suivantes',
     added: 'Ajoutée pour %{day}\u00a0: %{title}',
