@@ -13,6 +13,15 @@ export default function CheckRow({
   children,
   ...props
 }) {
+  const titleText = (
+    <Text
+      variant="item"
+      tone={isChecked ? 'muted' : 'body'}
+      className={`${children ? '' : 'flex-1'} ${isChecked ? 'line-through' : ''}`}
+    >
+      {title}
+    </Text>
+  );
   return (
     <Touchable
       role="checkbox"
@@ -22,12 +31,14 @@ export default function CheckRow({
       {...props}
     >
       <CheckMark isChecked={isChecked} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="item" tone={isChecked ? 'muted' : 'body'} className={isChecked ? 'line-through' : ''}>
-          {title}
-        </Text>
-        {children}
-      </View>
+      {children ? (
+        <View className="flex-1 gap-0.5">
+          {titleText}
+          {children}
+        </View>
+      ) : (
+        titleText
+      )}
       {trailing}
     </Touchable>
   );
