@@ -274,8 +274,9 @@ describe('an event that the app wrote to the phone', () => {
 
   test('leaves out the days that were deleted while it was app-only', async () => {
     await addChoir('Daily');
-    for (const button of ['Choir, Friday', 'Delete Choir', 'Only this one', 'Choir, Wednesday'])
-      {await press(button);}
+    for (const button of ['Choir, Friday', 'Delete Choir', 'Only this one', 'Choir, Wednesday']) {
+      await press(button);
+    }
     await choose('Home');
     await saveFor('This and later ones');
     expect(namesOf('button', /phone calendar/).map((name) => name.split(', ')[1])).toEqual([
