@@ -75,6 +75,8 @@ test.describe('when storage fails', () => {
   }) => {
     await app.openFull('/');
     await expect(app.ring).toBeVisible();
+    // The launch's reminder pass must end first: failing halfway, it would leave room in the log for the tick.
+    await page.waitForTimeout(2500);
     const session = await page.context().newCDPSession(page);
     await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
     await page.reload();
