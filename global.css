@@ -94,7 +94,8 @@
 }
 
 /* A card would clip a row's outline, and the pinned progress would cover the row. */
-[role='checkbox']:focus-visible {
+[role='checkbox']:focus-visible,
+button:focus-visible {
   outline-offset: -2px;
   scroll-margin-top: 3rem;
 }

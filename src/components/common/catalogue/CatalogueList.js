@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import useLocale from '../../../hooks/useLocale';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import { attempt } from '../../../services/failures';
@@ -12,6 +13,26 @@ import RecordRow from '../RecordRow';
 import Screen from '../Screen';
 import SearchField from '../SearchField';
 
+const CatalogueRow = memo(function CatalogueRow({ catalogue, item, onEdit }) {
+  const { t } = useLocale();
+  const { id, name } = item;
+
+  async function askToDelete() {
+    const count = await catalogue.countUses(id);
+    const message = count > 0 ? t(`${catalogue.scope}.inUse`, { count }) : undefined;
+    await confirmDelete({ name, message, onDelete: () => catalogue.remove(id) });
+  }
+
+  return (
+    <RecordRow
+      name={name}
+      detail={catalogue.detailOf(item, t)}
+      onOpen={() => onEdit(id)}
+      onDelete={() => attempt(askToDelete(), 'failures.read')}
+    />
+  );
+});
+
 /**
  * The screen that lists recipes or workouts. A `catalogue` is
  * { route, scope, icon, query, detailOf, countUses, remove }, worded by the strings under `scope`.
@@ -24,23 +45,11 @@ export default function CatalogueList({ catalogue }) {
 
   // What was just saved goes to the top, where neither the search nor the alphabet can hide it.
   const add = () => openForm(route, {}, (firstId) => setFilter({ search: '', firstId }));
-  const edit = (id) =>
-    openForm(route, { id }, () => filter.search !== '' && setFilter({ ...filter, firstId: id }));
-
-  async function askToDelete({ id, name }) {
-    const count = await catalogue.countUses(id);
-    const message = count > 0 ? t(`${scope}.inUse`, { count }) : undefined;
-    await confirmDelete({ name, message, onDelete: () => catalogue.remove(id) });
-  }
-
-  const renderRow = ({ item }) => (
-    <RecordRow
-      name={item.name}
-      detail={catalogue.detailOf(item, t)}
-      onOpen={() => edit(item.id)}
-      onDelete={() => attempt(askToDelete(item), 'failures.read')}
-    />
+  const edit = useLatestCallback((id) =>
+    openForm(route, { id }, () => filter.search !== '' && setFilter({ ...filter, firstId: id })),
   );
+
+  const renderRow = ({ item }) => <CatalogueRow catalogue={catalogue} item={item} onEdit={edit} />;
   const nothingYet = (
     <EmptyState
       icon={catalogue.icon}
@@ -59,6 +68,7 @@ export default function CatalogueList({ catalogue }) {
             key={filter.firstId}
             data={rows}
             renderItem={renderRow}
+            windowSize={3}
             onEndReached={result.loadMore}
             empty={search === '' ? nothingYet : noMatch}
           />
