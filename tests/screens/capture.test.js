@@ -96,6 +96,11 @@ describe('a pasted list', () => {
     },
   );
 
+  test('is previewed no further than it could be added', async () => {
+    await typeNew('Tea\n'.repeat(5000));
+    expect(screen.getByText(Array(100).fill('Tea').join(' · '))).toBeVisible();
+  });
+
   test('has each line read, or stays one task', async () => {
     await typeNew('Bread tomorrow\n1.5 kg flour at noon');
     await press('Save');

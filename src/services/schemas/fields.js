@@ -17,7 +17,7 @@ export function parseDraft(schema, draft) {
   throw new InvalidDraftError(problems);
 }
 
-const MAX_LIST_ITEMS = 100;
+export const MAX_LIST_ITEMS = 100;
 
 /** Parses a draft for each item of a pasted list. A problem names its item, and shows under the field at `path`. */
 export function parseList(schema, items, draftOf, path) {
